@@ -1,0 +1,30 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+
+// These are published as ES modules or as source, which jest runs only after Babel.
+const untranspiled = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|lucide-react-native|flatqueue';
+const transformIgnorePatterns = [`/node_modules/(?!${untranspiled})`];
+
+const screensOn = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  moduleNameMapper,
+  transformIgnorePatterns,
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
+      transform: { '\\.[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      moduleNameMapper,
+      transformIgnorePatterns,
+    },
+    screensOn('ios'),
+    screensOn('android'),
+  ],
+};

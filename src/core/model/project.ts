@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+
+import { MAX_OBSTACLES, MAX_ROUTES } from './limits';
+import { CustomFittingSchema } from './pipe';
+import { CurrencySchema, PriceEntrySchema } from './price';
+import { IdSchema, NameSchema, TimestampSchema } from './primitives';
+import { RouteSchema } from './route';
+import { ObstacleSchema, RoomSchema } from './site';
+
+export const ProjectSchema = v.object({
+  id: IdSchema,
+  name: NameSchema,
+  createdAt: TimestampSchema,
+  updatedAt: TimestampSchema,
+  currency: CurrencySchema,
+  room: RoomSchema,
+  routes: v.pipe(v.array(RouteSchema), v.maxLength(MAX_ROUTES)),
+  obstacles: v.pipe(v.array(ObstacleSchema), v.maxLength(MAX_OBSTACLES)),
+  prices: v.array(PriceEntrySchema),
+  customFittings: v.array(CustomFittingSchema),
+});
+
+/** A whole job. It is never changed in place: an edit returns a new project that shares its unchanged parts. */
+export type Project = v.InferOutput<typeof ProjectSchema>;
