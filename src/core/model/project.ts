@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { countLabel } from './labels';
 import { MAX_OBSTACLES, MAX_ROUTES } from './limits';
 import { CustomFittingSchema } from './pipe';
 import { CurrencySchema, PriceEntrySchema } from './price';
@@ -14,11 +15,20 @@ export const ProjectSchema = v.object({
   updatedAt: TimestampSchema,
   currency: CurrencySchema,
   room: RoomSchema,
-  routes: v.pipe(v.array(RouteSchema), v.maxLength(MAX_ROUTES)),
-  obstacles: v.pipe(v.array(ObstacleSchema), v.maxLength(MAX_OBSTACLES)),
+  routes: v.pipe(
+    v.array(RouteSchema),
+    v.maxLength(MAX_ROUTES, `A project holds at most ${countLabel(MAX_ROUTES, 'route')}.`),
+  ),
+  obstacles: v.pipe(
+    v.array(ObstacleSchema),
+    v.maxLength(MAX_OBSTACLES, `A project holds at most ${countLabel(MAX_OBSTACLES, 'obstacle')}.`),
+  ),
   prices: v.array(PriceEntrySchema),
   customFittings: v.array(CustomFittingSchema),
 });
 
 /** A whole job. It is never changed in place: an edit returns a new project that shares its unchanged parts. */
 export type Project = v.InferOutput<typeof ProjectSchema>;
+
+/** One user action. It throws, with a message for the user, where the action is not allowed. */
+export type ProjectEdit = (project: Project) => Project;

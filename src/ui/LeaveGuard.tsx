@@ -1,0 +1,40 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { Dialog } from './Dialog';
+
+/** Asks before the screen is left by any road, while it holds input that is not saved. */
+export function LeaveGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }): ReactNode {
+  const navigation = useNavigation();
+  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedInput, ({ data }) => setHeldAction(data.action));
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !hasUnsavedInput) return;
+    const askFirst = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', askFirst);
+    return () => window.removeEventListener('beforeunload', askFirst);
+  }, [hasUnsavedInput]);
+
+  if (!heldAction) return null;
+  const keep = (): void => setHeldAction(null);
+  const discard = (): void => {
+    keep();
+    navigation.dispatch(heldAction);
+  };
+  return <DiscardDialog onDiscard={discard} onKeep={keep} />;
+}
+
+export function DiscardDialog({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }): ReactNode {
+  return (
+    <Dialog
+      title="Discard your changes?"
+      message="What you entered here has not been saved."
+      closeLabel="Keep editing"
+      confirm={{ label: 'Discard', isDestructive: true, onPress: onDiscard }}
+      onClose={onKeep}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Header, type HeaderProps } from './Header';
+import { Row } from './layout';
+import { RADIUS, SPACE, themedStyles, useIsWide } from './theme';
+import { ToastOutlet } from './Toast';
+
+const CONTENT_WIDTHS = { reading: 720, full: 1280 };
+
+export interface PageProps extends HeaderProps {
+  /** Fills the box that it is given: beside the content when wide, and leading it otherwise. */
+  picture?: ReactNode;
+  /** On a narrow screen. Zero leaves the picture out there. */
+  pictureHeight?: number;
+  /** The main action, and at most two others. */
+  footer?: ReactNode;
+  width?: keyof typeof CONTENT_WIDTHS;
+  /** The content fills the page edge to edge and does not scroll. */
+  isCanvas?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The frame that screens and sheets share. */
+export function Page(props: PageProps): ReactNode {
+  const { picture, pictureHeight = 220, footer, width = 'reading', isCanvas, scrollRef, children, ...header } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isSplit = useIsWide() && Boolean(picture);
+  const measure = [styles.measure, { maxWidth: CONTENT_WIDTHS[width] }];
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      <Header {...header} />
+      <View style={styles.columns}>
+        <View style={isSplit ? styles.besidePicture : styles.fill}>
+          {isCanvas ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[measure, styles.content]}
+            >
+              {Boolean(picture) && !isSplit && pictureHeight > 0 && (
+                <View style={[styles.leadingPicture, { height: pictureHeight }]}>{picture}</View>
+              )}
+              {children}
+            </ScrollView>
+          )}
+          <View style={measure}>
+            <ToastOutlet style={styles.toast} />
+          </View>
+          <View style={[Boolean(footer) && styles.footer, { paddingBottom: insets.bottom }]}>
+            {Boolean(footer) && (
+              <Row wrap style={[measure, styles.actions]}>
+                {footer}
+              </Row>
+            )}
+          </View>
+        </View>
+        {isSplit && <View style={styles.sidePicture}>{picture}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.ground },
+  columns: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  besidePicture: { width: '40%', minWidth: 440, maxWidth: 620 },
+  measure: { width: '100%', alignSelf: 'center' },
+  content: { flexGrow: 1, gap: SPACE.xl - SPACE.xs, padding: SPACE.md, paddingBottom: SPACE.xl },
+  leadingPicture: {
+    borderWidth: 1,
+    borderColor: colors.rule,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    backgroundColor: colors.canvas,
+  },
+  sidePicture: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.rule, backgroundColor: colors.canvas },
+  toast: { marginHorizontal: SPACE.md, marginVertical: SPACE.sm },
+  footer: { borderTopWidth: 1, borderTopColor: colors.rule, backgroundColor: colors.panel },
+  actions: { padding: SPACE.md },
+}));

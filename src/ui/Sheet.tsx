@@ -1,0 +1,30 @@
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { IconButton } from './Button';
+import { DiscardDialog, LeaveGuard } from './LeaveGuard';
+import { Page, type PageProps } from './Page';
+
+interface Props extends Omit<PageProps, 'leading'> {
+  /** Closing then asks first. */
+  hasUnsavedInput?: boolean;
+  onClose: () => void;
+}
+
+/** A page over the screen that renders it, for a step that hands its result back. */
+export function Sheet({ hasUnsavedInput = false, onClose, ...page }: Props): ReactNode {
+  const [isAsking, setAsking] = useState(false);
+  const close = (): void => (hasUnsavedInput ? setAsking(true) : onClose());
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={page.title} onRequestClose={close}>
+      {/* On Android a modal is outside the app's own gesture root. */}
+      <GestureHandlerRootView>
+        <Page {...page} leading={<IconButton label="Close" icon={X} onPress={close} />} />
+      </GestureHandlerRootView>
+      {isAsking && <DiscardDialog onDiscard={onClose} onKeep={() => setAsking(false)} />}
+      <LeaveGuard hasUnsavedInput={hasUnsavedInput} />
+    </Modal>
+  );
+}
