@@ -1,0 +1,9 @@
+import type { NewId } from '@/core/model/primitives';
+
+import type { OpenDatabase } from './database.types';
+
+/** All that the app needs from the machine that it runs on. An entry point hands these in. */
+export interface Devices {
+  openDatabase: OpenDatabase;
+  newId: NewId;
+}
