@@ -1,7 +1,11 @@
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+  '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+};
 
 // These are published as ES modules or as source, which jest runs only after Babel.
-const untranspiled = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|lucide-react-native|flatqueue';
+const untranspiled = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|flatqueue';
 const transformIgnorePatterns = [`/node_modules/(?!${untranspiled})`];
 
 const screensOn = (platform) => ({

@@ -1,0 +1,5 @@
+export const PROJECT_LIST_KEY = ['projects'];
+
+export function projectKey(projectId: string): string[] {
+  return ['project', projectId];
+}
