@@ -17,7 +17,7 @@ export function projectFromRows(rows: ProjectRows): Project {
     ...project,
     room: Object.fromEntries(ROOM_SIDES.filter((side) => project[side] !== null).map((side) => [side, project[side]])),
     routes: routesFrom(rows),
-    obstacles: rows.obstacles.map((row) => ({ ...withBox(row), openings: openingsOf(row).map(withBox) })),
+    obstacles: rows.obstacles.map((row) => ({ ...withBox(row), openings: openingsOf(row).map(openingFrom) })),
     prices: rows.prices,
     customFittings: rows.customFittings.map(fittingFromRow),
   });
@@ -55,6 +55,10 @@ function routesFrom(rows: ProjectRows): object[] {
 
 function nodeFrom(row: Row): object {
   return { ...withPoint(row), hub: row.hubKind && { kind: row.hubKind, layingLengthIn: row.hubLayingLengthIn } };
+}
+
+function openingFrom(row: Row): object {
+  return { ...withBox(row), isRound: row.isRound === 1 };
 }
 
 export function cornersFrom(segments: Row[]): SqlValue[][] {

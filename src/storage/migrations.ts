@@ -108,6 +108,7 @@ export const MIGRATIONS: readonly string[] = [
     obstacleId TEXT NOT NULL REFERENCES obstacles ON DELETE CASCADE,
     seq INTEGER NOT NULL,
     through TEXT NOT NULL,
+    isRound INTEGER NOT NULL,
     minX REAL NOT NULL, minY REAL NOT NULL, minZ REAL NOT NULL,
     maxX REAL NOT NULL, maxY REAL NOT NULL, maxZ REAL NOT NULL
   ) STRICT;

@@ -46,7 +46,7 @@ export function projectToRows(project: Project): ProjectRows {
     openings: obstacles.flatMap(({ id, openings }) =>
       inOrder(
         { obstacleId: id },
-        openings.map(({ box, ...rest }) => ({ ...rest, ...boxColumns(box) })),
+        openings.map(({ box, ...rest }) => ({ ...rest, isRound: Number(rest.isRound), ...boxColumns(box) })),
       ),
     ),
     prices: inOrder(ofProject, prices),

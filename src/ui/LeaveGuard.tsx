@@ -5,11 +5,20 @@ import { Platform } from 'react-native';
 
 import { Dialog } from './Dialog';
 
+interface Props {
+  hasUnsavedInput: boolean;
+  /** For a screen that saves as it goes. Where this succeeds, there is nothing to ask. */
+  trySaving?: () => Promise<unknown>;
+}
+
 /** Asks before the screen is left by any road, while it holds input that is not saved. */
-export function LeaveGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }): ReactNode {
+export function LeaveGuard({ hasUnsavedInput, trySaving }: Props): ReactNode {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedInput, ({ data }) => setHeldAction(data.action));
+  usePreventRemove(hasUnsavedInput, async ({ data: { action } }) => {
+    if (await trySaving?.()) navigation.dispatch(action);
+    else setHeldAction(action);
+  });
 
   useEffect(() => {
     if (Platform.OS !== 'web' || !hasUnsavedInput) return;

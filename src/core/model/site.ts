@@ -23,6 +23,8 @@ export const OpeningSchema = v.object({
   /** The opening runs right through its obstacle along this axis, whatever its own box measures on it. */
   through: v.picklist(AXIS_NAMES),
   box: BoxSchema,
+  /** A drilled hole, of which `box` is the bounds. Pipe passes through its center only. */
+  isRound: v.boolean(),
 });
 
 /** A door, or a hole for the pipe. */
