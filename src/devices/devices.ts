@@ -1,9 +1,13 @@
 import type { NewId } from '@/core/model/primitives';
 
 import type { OpenDatabase } from './database.types';
+import type { Files } from './files.types';
+import type { Printer } from './printer.types';
 
 /** All that the app needs from the machine that it runs on. An entry point hands these in. */
 export interface Devices {
   openDatabase: OpenDatabase;
   newId: NewId;
+  files: Files;
+  printer: Printer;
 }
