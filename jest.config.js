@@ -14,6 +14,7 @@ const screensOn = (platform) => ({
   testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/nativeSetup.ts'],
   moduleNameMapper,
   transformIgnorePatterns,
 });

@@ -1,9 +1,11 @@
-import type { ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header, type HeaderProps } from './Header';
 import { Row } from './layout';
+import { Keypad } from './length/Keypad';
+import { KeypadHostContext, usePageKeypad } from './length/keypadHost';
 import { RADIUS, SPACE, themedStyles, useIsWide } from './theme';
 import { ToastOutlet } from './Toast';
 
@@ -30,6 +32,10 @@ export function Page(props: PageProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isSplit = useIsWide() && Boolean(picture);
   const measure = [styles.measure, { maxWidth: CONTENT_WIDTHS[width] }];
+  const scroller = useRef<ScrollView>(null);
+  useImperativeHandle(scrollRef, () => scroller.current as ScrollView);
+  const keypad = usePageKeypad(scroller);
+  const content = <KeypadHostContext value={keypad.host}>{children}</KeypadHostContext>;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -39,29 +45,31 @@ export function Page(props: PageProps): ReactNode {
       <View style={styles.columns}>
         <View style={isSplit ? styles.besidePicture : styles.fill}>
           {isCanvas ? (
-            <View style={styles.fill}>{children}</View>
+            <View style={styles.fill}>{content}</View>
           ) : (
             <ScrollView
-              ref={scrollRef}
+              ref={scroller}
+              {...keypad.scrollProps}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[measure, styles.content]}
             >
               {Boolean(picture) && !isSplit && pictureHeight > 0 && (
                 <View style={[styles.leadingPicture, { height: pictureHeight }]}>{picture}</View>
               )}
-              {children}
+              {content}
             </ScrollView>
           )}
           <View style={measure}>
             <ToastOutlet style={styles.toast} />
           </View>
-          <View style={[Boolean(footer) && styles.footer, { paddingBottom: insets.bottom }]}>
+          <View style={[Boolean(footer) && styles.footer, !keypad.target && { paddingBottom: insets.bottom }]}>
             {Boolean(footer) && (
               <Row wrap style={[measure, styles.actions]}>
                 {footer}
               </Row>
             )}
           </View>
+          {keypad.target && <Keypad target={keypad.target} />}
         </View>
         {isSplit && <View style={styles.sidePicture}>{picture}</View>}
       </View>

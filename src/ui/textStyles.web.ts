@@ -18,3 +18,5 @@ export const textStyles: Record<string, TextStyle> = StyleSheet.create(
     ]),
   ),
 );
+
+export const textScale = (): number => parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;

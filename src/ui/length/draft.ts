@@ -37,6 +37,14 @@ export function inchesOf(draft: LengthDraft): number | null {
   return parsed.ok ? parsed.inches : null;
 }
 
+/** What a retyped field was understood to say, in the first form that differs from its text. */
+export function echoOf(draft: LengthDraft): string | null {
+  const inches = draft.exactIn === null ? inchesOf(draft) : null;
+  if (inches === null) return null;
+  const units: LengthUnit[] = draft.unit === 'MILLIMETERS' ? [draft.unit] : [draft.unit, 'INCHES', 'FEET_INCHES'];
+  return units.map((unit) => formatLength(inches, unit, 'fine')).find((form) => form !== draft.text) ?? null;
+}
+
 export function lengthSchema(range: Range): v.GenericSchema<LengthDraft, number> {
   return v.pipe(optionalLengthSchema(range), v.number('Enter a length.'));
 }
