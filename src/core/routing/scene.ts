@@ -19,7 +19,11 @@ export interface SceneObstacle {
   readonly id: string;
   readonly name: string;
   readonly box: Box;
-  readonly openings: readonly Pick<Opening, 'through' | 'box'>[];
+  readonly openings: readonly Pick<Opening, 'through' | 'box' | 'isRound'>[];
+  /** The run that this box is a part of. */
+  readonly sourceRouteId?: string | null;
+  /** The clearance that the obstacle asks for itself. It applies where it is more than the route's. */
+  readonly clearanceIn?: number;
 }
 
 /** Everything that decides a route's path. Equal scenes give equal routes. */

@@ -6,6 +6,7 @@ import { ROOM_SIDE_LABELS } from '../../model/labels';
 import type { RoomSide } from '../../model/site';
 import type { Scene, SceneEnd, SceneObstacle } from '../scene';
 import { forcedAxis } from './ends';
+import { neighborsOf } from './neighbors';
 import { boxAroundPassage, marginOf, passagesThrough } from './passages';
 import { standingSides } from './room';
 
@@ -48,8 +49,8 @@ function pulledInTo(point: Vec3, box: Box, solid: Box, leastGap: number): Box {
     : { min: withCoordinate(box.min, axis, Math.max(box.min[axis], point[axis])), max: box.max };
 }
 
-function keepOutAround(scene: Scene, solid: Box, blocker: Blocker): KeepOut {
-  const enlarged = boxEnlarged(solid, marginOf(scene));
+/** Real ends sit on walls and equipment, within the clearance. This makes way for them. */
+function easedKeepOut(scene: Scene, solid: Box, enlarged: Box, blocker: Blocker): KeepOut {
   const isRoomSide = typeof blocker === 'string';
   const leastGap = isRoomSide ? 0 : scene.pipe.outsideDiaIn / 2;
   let box = enlarged;
@@ -70,6 +71,14 @@ function keepOutAround(scene: Scene, solid: Box, blocker: Blocker): KeepOut {
   return { box, blocker, firstSegmentMayCross, lastSegmentMayCross };
 }
 
+function keepOutAround(scene: Scene, solid: Box, blocker: Blocker): KeepOut {
+  const box = boxEnlarged(solid, marginOf(scene, typeof blocker === 'string' ? undefined : blocker));
+  const mayNeedEasing =
+    scene.passThrough.length > 0 || isInside(scene.start.point, box) || isInside(scene.end.point, box);
+  if (mayNeedEasing) return easedKeepOut(scene, solid, box, blocker);
+  return { box, blocker, firstSegmentMayCross: false, lastSegmentMayCross: false };
+}
+
 function covers(outer: KeepOut, inner: KeepOut): boolean {
   return (
     AXES.every((axis) => outer.box.min[axis] <= inner.box.min[axis] && outer.box.max[axis] >= inner.box.max[axis]) &&
@@ -79,8 +88,9 @@ function covers(outer: KeepOut, inner: KeepOut): boolean {
 }
 
 function keepOutsAroundOpenings(scene: Scene, obstacle: SceneObstacle): KeepOut[] {
-  let keepOuts = solidBoxes(obstacle).map((solid) => keepOutAround(scene, solid, obstacle));
-  for (const passage of passagesThrough(scene, obstacle).filter(({ fit }) => fit === 'TIGHT')) {
+  const openings = obstacle.openings.filter(({ isRound }) => !isRound);
+  let keepOuts = solidBoxes({ box: obstacle.box, openings }).map((solid) => keepOutAround(scene, solid, obstacle));
+  for (const passage of passagesThrough(scene, obstacle).filter(({ fit }) => fit === 'CENTERED')) {
     const parts = keepOuts.flatMap((whole) => boxAroundPassage(whole.box, passage).map((box) => ({ ...whole, box })));
     keepOuts = [];
     for (const part of parts) {
@@ -99,5 +109,14 @@ export function keepOutsOf(scene: Scene): KeepOut[] {
     else keepOuts.push(keepOutAround(scene, obstacle.box, obstacle));
   }
   for (const { side, box } of standingSides(scene)) keepOuts.push(keepOutAround(scene, box, side));
-  return keepOuts;
+
+  const besideStart = new Set<Blocker>(neighborsOf(scene, scene.start));
+  const besideEnd = new Set<Blocker>(forcedAxis(scene.end.face, scene.forceAlign) ? [] : neighborsOf(scene, scene.end));
+  if (besideStart.size + besideEnd.size === 0) return keepOuts;
+  return keepOuts.map(({ box, blocker, firstSegmentMayCross, lastSegmentMayCross }) => ({
+    box,
+    blocker,
+    firstSegmentMayCross: firstSegmentMayCross || besideStart.has(blocker),
+    lastSegmentMayCross: lastSegmentMayCross || besideEnd.has(blocker),
+  }));
 }

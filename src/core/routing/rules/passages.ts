@@ -6,38 +6,41 @@ import type { Scene, SceneObstacle } from '../scene';
 /** Where the pipe's center line may go through an opening. */
 export interface Passage {
   readonly through: Axis;
-  /** As long as the obstacle and its clearance. It has no width on an axis where the fit is tight. */
+  /** As long as the obstacle and its clearance. It has no width on an axis where the pipe is centered. */
   readonly box: Box;
-  /** TIGHT leaves room for the pipe but not for its clearance. CLOSED is smaller than the pipe. */
-  readonly fit: 'CLEAR' | 'TIGHT' | 'CLOSED';
+  /** CENTERED is a round hole, or one too tight for the clearance. CLOSED is smaller than the pipe. */
+  readonly fit: 'CLEAR' | 'CENTERED' | 'CLOSED';
 }
 
-/** How far the pipe's center line stays from anything solid. */
-export function marginOf({ clearanceIn, pipe }: Scene): number {
-  return clearanceIn + pipe.outsideDiaIn / 2;
+/** How far the pipe's center line stays from something solid. */
+export function marginOf({ clearanceIn, pipe }: Scene, obstacle?: SceneObstacle): number {
+  return Math.max(clearanceIn, obstacle?.clearanceIn ?? 0) + pipe.outsideDiaIn / 2;
 }
 
-export function passagesThrough(scene: Scene, { box: solid, openings }: SceneObstacle): Passage[] {
-  const margin = marginOf(scene);
-  return openings
-    .filter((opening) => boxesOverlap(openingShaft(opening), solid))
-    .map((opening) => {
-      const through = AXIS_NAMES.indexOf(opening.through) as Axis;
-      const { min, max } = openingShaft(opening);
-      const spans = AXES.map((axis) => {
-        const hasLowEdge = min[axis] > solid.min[axis] + EPSILON;
-        const hasHighEdge = max[axis] < solid.max[axis] - EPSILON;
-        const low = Math.max(min[axis], solid.min[axis]);
-        const high = Math.min(max[axis], solid.max[axis]);
-        const width = hasLowEdge || hasHighEdge ? high - low : Infinity;
-        if (width < 2 * margin) return { low: (low + high) / 2, high: (low + high) / 2, width };
-        return { low: low + (hasLowEdge ? margin : -margin), high: high + (hasHighEdge ? -margin : margin), width };
-      });
-      const width = Math.min(...spans.map((span) => span.width));
-      const fit = width < scene.pipe.outsideDiaIn - EPSILON ? 'CLOSED' : width < 2 * margin ? 'TIGHT' : 'CLEAR';
-      const box = { min: vectorFrom((axis) => spans[axis].low), max: vectorFrom((axis) => spans[axis].high) };
-      return { through, box, fit };
-    });
+function passageThrough(scene: Scene, obstacle: SceneObstacle, opening: SceneObstacle['openings'][number]): Passage {
+  const margin = marginOf(scene, obstacle);
+  const through = AXIS_NAMES.indexOf(opening.through) as Axis;
+  const { min, max } = openingShaft(opening);
+  const solid = obstacle.box;
+  const spans = AXES.map((axis) => {
+    const isDiameter = opening.isRound && axis !== through;
+    const hasLowEdge = isDiameter || min[axis] > solid.min[axis] + EPSILON;
+    const hasHighEdge = isDiameter || max[axis] < solid.max[axis] - EPSILON;
+    const low = hasLowEdge ? min[axis] : solid.min[axis];
+    const high = hasHighEdge ? max[axis] : solid.max[axis];
+    const width = hasLowEdge || hasHighEdge ? high - low : Infinity;
+    if (isDiameter || width < 2 * margin) return { low: (low + high) / 2, high: (low + high) / 2, width };
+    return { low: low + (hasLowEdge ? margin : -margin), high: high + (hasHighEdge ? -margin : margin), width };
+  });
+  const box = { min: vectorFrom((axis) => spans[axis].low), max: vectorFrom((axis) => spans[axis].high) };
+  if (spans.some(({ width }) => width < scene.pipe.outsideDiaIn - EPSILON)) return { through, box, fit: 'CLOSED' };
+  return { through, box, fit: spans.some(({ low, high }) => low === high) ? 'CENTERED' : 'CLEAR' };
+}
+
+export function passagesThrough(scene: Scene, obstacle: SceneObstacle): Passage[] {
+  return obstacle.openings
+    .filter((opening) => boxesOverlap(openingShaft(opening), obstacle.box))
+    .map((opening) => passageThrough(scene, obstacle, opening));
 }
 
 /** What is left of a box around a passage. The parts overlap, since a route could slip along a seam between them. */
