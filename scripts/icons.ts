@@ -10,7 +10,11 @@ const ICONS = [
   { path: 'assets/icon.png', size: 1024, css: '' },
   { path: 'assets/adaptive-icon.png', size: 1024, css: '#ground { display: none } #mark { scale: 0.62 }' },
   { path: 'assets/splash-icon.png', size: 512, css: '#ground { rx: 512px } #mark { scale: 0.84 }' },
-  { path: 'assets/favicon.png', size: 48, css: `${ROUNDED} #graduations { display: none } #run { transform: scale(1.25) }` },
+  {
+    path: 'assets/favicon.png',
+    size: 48,
+    css: `${ROUNDED} #graduations { display: none } #run { transform: scale(1.25) }`,
+  },
   { path: 'public/icon-192.png', size: 192, css: ROUNDED },
   { path: 'public/icon-512.png', size: 512, css: ROUNDED },
   { path: 'public/icon-maskable.png', size: 512, css: '#mark { scale: 0.8 }' },
