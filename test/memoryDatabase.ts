@@ -13,3 +13,26 @@ export async function openMemoryDatabase() {
     },
   };
 }
+
+/** Every row of every table. */
+export async function dumpOf(database) {
+  const tables = await database.getAllAsync(`SELECT name FROM sqlite_master WHERE type = 'table'`, []);
+  const rowsOf = async ({ name }) => [name, await database.getAllAsync(`SELECT * FROM ${name} ORDER BY id`, [])];
+  return Object.fromEntries(await Promise.all(tables.map(rowsOf)));
+}
+
+/** Wraps a database so that one statement can be made to fail: the next is number 0. */
+export function failingAt(database) {
+  let statementsLeft = Infinity;
+  const guarded = ([name, call]) => [
+    name,
+    async (...parameters) => {
+      if (statementsLeft-- === 0) throw new Error('database or disk is full');
+      return call(...parameters);
+    },
+  ];
+  return {
+    database: Object.fromEntries(Object.entries(database).map(guarded)),
+    failStatement: (number) => void (statementsLeft = number),
+  };
+}

@@ -1,14 +1,10 @@
 import { dequal } from 'dequal';
-import * as v from 'valibot';
 
 import { offers45, sizesOf } from '../catalog/catalog';
 import { withItem, withoutId } from '../collections';
-import { add, type Vec3 } from '../geometry/vector';
-import { PointSchema, type NewId } from '../model/primitives';
 import type { Project } from '../model/project';
 import type { Role, Route, RouteNode } from '../model/route';
 import type { SolveResult } from '../routing/scene';
-import { copyOfRoute } from './copy';
 import { sceneOf, type RouteScene } from './sceneOf';
 import { deleteRouteBoxes } from './siteEdits';
 import { afterEvent, afterInputChange } from './status';
@@ -43,20 +39,6 @@ export function updateNode(project: Project, routeId: string, role: Role, change
 
 export function deleteRoute(project: Project, routeId: string): Project {
   return deleteRouteBoxes({ ...project, routes: withoutId(project.routes, routeId) }, routeId);
-}
-
-/** A draft of the same run, with its ends and pass-through points moved by `shift`. */
-export function shiftedCopy(route: Route, name: string, shift: Vec3, newId: NewId): Route {
-  const moved = <Item extends { point: Vec3 | null }>(item: Item): Item => {
-    const point = item.point && add(item.point, shift);
-    if (point && !v.is(PointSchema, point))
-      throw new Error('That shift moves the route more than 10,000 in from the origin.');
-    return { ...item, point };
-  };
-  const copy = copyOfRoute({ ...route, name, status: 'DRAFT', solution: null, failure: null, checklist: null }, () =>
-    newId(),
-  );
-  return { ...copy, start: moved(copy.start), end: moved(copy.end), passThrough: copy.passThrough.map(moved) };
 }
 
 /** A result is dropped where the scene that it answers is no longer the route's. */

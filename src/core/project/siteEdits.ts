@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 
 import { withItem, withoutId } from '../collections';
 import type { Project } from '../model/project';
-import type { Obstacle, Room } from '../model/site';
+import type { Obstacle, Room, RoomSide } from '../model/site';
 import { afterInputChange } from './status';
 
 /** Every change to the room or the obstacles comes through here, so that every route hears of it. */
@@ -25,4 +25,9 @@ export function deleteObstacle(project: Project, obstacleId: string): Project {
 
 export function deleteRouteBoxes(project: Project, routeId: string): Project {
   return changeSite(project, { obstacles: project.obstacles.filter(({ sourceRouteId }) => sourceRouteId !== routeId) });
+}
+
+export function removeRoomSide(project: Project, side: RoomSide): Project {
+  const { [side]: removed, ...room } = project.room;
+  return setRoom(project, room);
 }
