@@ -1,5 +1,7 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useOneAtATime } from './useOneAtATime';
 
 /** While a promise that it returns is pending, further presses are ignored. */
 export type PressHandler = () => unknown;
@@ -11,15 +13,7 @@ interface Props extends Omit<PressableProps, 'onPress' | 'style'> {
 
 /** The base of everything that can be tapped. */
 export function Touchable({ onPress, role = 'button', style, disabled, ...props }: Props): ReactNode {
-  const isBusy = useRef(false);
-
-  function press(): void {
-    if (isBusy.current) return;
-    const result = onPress();
-    if (!(result instanceof Promise)) return;
-    isBusy.current = true;
-    void result.finally(() => (isBusy.current = false));
-  }
+  const press = useOneAtATime(onPress);
 
   // react-native-web gives the space bar to buttons alone, though radios and switches are expected to take it.
   function onKeyDown(event: KeyboardEvent): void {

@@ -6,7 +6,7 @@ import { useStore } from '@/features/shell/services';
 import { useToast } from '@/ui/Toast';
 import { useAttempt } from '@/ui/useAttempt';
 
-import { projectKey } from './queryKeys';
+import { PROJECT_LIST_KEY, projectKey } from './queryKeys';
 
 /**
  * Saves one action, and resolves to the project as stored, or to null after showing why nothing was saved.
@@ -26,6 +26,7 @@ export function useEditProject({ id }: Pick<Project, 'id'>): EditProject {
     await attempt('Not saved.', async () => {
       saved = await store.editProject(id, (project) => edit((before = project)));
       queryClient.setQueryData(projectKey(id), saved);
+      void queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
     });
     if (saved && options) {
       const after: Project = saved;

@@ -1,5 +1,5 @@
 type ProjectPage = 'site' | 'room' | 'prices' | 'fittings' | 'materials' | 'plan';
-type RoutePage = 'view' | 'review' | 'checklist' | 'compare';
+export type RoutePage = 'view' | 'review' | 'checklist' | 'compare';
 
 export function projectPath(projectId: string, page?: ProjectPage): string {
   return `/project/${projectId}${page ? `/${page}` : ''}`;
