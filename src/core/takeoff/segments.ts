@@ -1,10 +1,6 @@
 import { segmentsThrough } from '../geometry/segment';
 import { distance, type Vec3 } from '../geometry/vector';
-import type { PipeDimensions } from '../model/pipe';
-import type { Role, RouteNode } from '../model/route';
-import { elbowAngles } from '../routing/elbows';
-
-type Ends = Record<Role, Pick<RouteNode, 'conn' | 'hub'>>;
+import { cornerJoints, cutBetween, type ElbowDimensions, type Ends } from './joints';
 
 export interface CutSegment {
   from: Vec3;
@@ -13,18 +9,11 @@ export interface CutSegment {
   cutIn: number;
 }
 
-/** Each segment's cut as one piece: center to center, less takeoffs and hubs, plus each socket that it enters. */
-export function segmentsOf(
-  corners: readonly Vec3[],
-  pipe: Omit<PipeDimensions, 'couplingGapIn'>,
-  { start, end }: Ends,
-): CutSegment[] {
-  const atNode = ({ conn, hub }: Ends[Role]): number =>
-    conn === 'MALE' ? pipe.socketDepthIn : -(hub?.layingLengthIn ?? 0);
-  const atElbow = (angle: 90 | 45): number => pipe.socketDepthIn - (pipe[`takeoff${angle}In`] ?? NaN);
-  const gains = [atNode(start), ...elbowAngles(corners).map(atElbow), atNode(end)];
+/** Each segment's cut as one piece, before any valve, union or coupling divides it. */
+export function segmentsOf(corners: readonly Vec3[], pipe: ElbowDimensions, ends: Ends): CutSegment[] {
+  const joints = cornerJoints(corners, pipe, ends);
   return segmentsThrough(corners).map(([from, to], index) => {
     const ctcIn = distance(from, to);
-    return { from, to, ctcIn, cutIn: ctcIn + gains[index] + gains[index + 1] };
+    return { from, to, ctcIn, cutIn: cutBetween(joints[index], joints[index + 1], ctcIn) };
   });
 }

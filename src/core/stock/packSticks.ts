@@ -1,0 +1,67 @@
+import { groupBy } from '../collections';
+import { EPSILON } from '../geometry/vector';
+import { loadOf, totalSizeOf, type Demand, type Pattern } from './demand';
+import { fillSticks } from './fill';
+import { lowerBound } from './lowerBound';
+import { mixPatterns } from './patternMix';
+import { withOneStickFewer } from './squeeze';
+
+const STEPS_PER_PIECE = 40_000;
+const MOST_STEPS = 2_000_000;
+const FILL_RETRIES = 30_000;
+const MOST_KINDS_FOR_LP = 30;
+
+export interface Stock {
+  length: number;
+  /** What one cut wastes. The last piece on a stick needs none where it reaches the end. */
+  kerf: number;
+}
+
+/**
+ * Lays pieces out on as few sticks as a bounded search finds: the fullest stick first, and on each the longest piece
+ * first. Each method runs only while the plan in hand is not known to be the fewest.
+ */
+export function packSticks<Piece>(
+  pieces: readonly Piece[],
+  lengthOf: (piece: Piece) => number,
+  stock: Stock,
+): Piece[][] {
+  const kinds = [...groupBy(pieces, lengthOf)].sort(([a], [b]) => b - a);
+  if (kinds.some(([length]) => !(length > 0 && length <= stock.length)))
+    throw new RangeError('Each piece must be longer than zero, and no longer than a stick.');
+  const demand = {
+    capacity: stock.length + stock.kerf + EPSILON,
+    sizes: kinds.map(([length]) => length + stock.kerf),
+    counts: kinds.map(([, alike]) => alike.length),
+  };
+  const dealt = kinds.map(() => 0);
+  return fewestPatterns(demand, Math.min(MOST_STEPS, STEPS_PER_PIECE * pieces.length))
+    .map((pattern) => ({ pattern: [...pattern].sort((a, b) => a - b), load: loadOf(demand, pattern) }))
+    .sort((a, b) => b.load - a.load)
+    .map(({ pattern }) => pattern.map((kind) => kinds[kind][1][dealt[kind]++]));
+}
+
+function fewestPatterns(demand: Demand, steps: number): Pattern[] {
+  let bound = lowerBound(demand);
+  let best = fillSticks(demand);
+  const keepIfFewer = (sticks: Pattern[]): void => {
+    if (sticks.length < best.length) best = sticks;
+  };
+
+  if (best.length > bound) {
+    const slack = demand.capacity - totalSizeOf(demand) / bound;
+    keepIfFewer(fillSticks(demand, { retries: FILL_RETRIES / bound, slack }));
+  }
+  if (best.length > bound && demand.sizes.length <= MOST_KINDS_FOR_LP) {
+    const mix = mixPatterns(demand, best, { steps });
+    bound = Math.max(bound, mix.bound);
+    keepIfFewer(mix.sticks);
+  }
+  const budget = { steps };
+  while (best.length > bound) {
+    const fewer = withOneStickFewer(demand, best, budget);
+    if (!fewer) break;
+    best = fewer;
+  }
+  return best;
+}
