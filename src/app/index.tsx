@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/features/shell/MissingScreen';
+export { ProjectsScreen as default } from '@/features/projects/ProjectsScreen';

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { newRoute } from '@/core/project/create';
+import { withRoute } from '@/core/project/routeEdits';
+import { RoutesSection } from '@/features/routes/RoutesSection';
+import { routePath } from '@/features/shell/paths';
+import { useDevices } from '@/features/shell/services';
+import { SiteSection } from '@/features/site/SiteSection';
+import { SitePreview } from '@/features/viewer/SitePreview';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+
+import { ProjectMenu } from './ProjectMenu';
+import { useEditProject } from './useEditProject';
+import type { ProjectProps } from './withProject';
+
+export function ProjectScreen({ project }: ProjectProps): ReactNode {
+  const { newId } = useDevices();
+  const editProject = useEditProject(project);
+  const isBare = project.routes.length === 0 && project.obstacles.length === 0;
+
+  async function addRoute(): Promise<void> {
+    const route = newRoute(project, newId);
+    if (await editProject((current) => withRoute(current, route))) router.navigate(routePath(project.id, route.id));
+  }
+
+  return (
+    <Screen
+      title={project.name}
+      parent="/"
+      actions={<ProjectMenu project={project} onDeleted={() => router.dismissTo('/')} />}
+      picture={<SitePreview project={project} />}
+      pictureHeight={isBare ? 0 : undefined}
+      footer={
+        <>
+          <Button grow variant="primary" label="Add route" icon={Plus} onPress={addRoute} />
+        </>
+      }
+    >
+      <RoutesSection project={project} />
+      <SiteSection project={project} />
+    </Screen>
+  );
+}
