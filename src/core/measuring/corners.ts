@@ -1,0 +1,40 @@
+import { AXIS_NAMES, vectorFrom, type Vec3 } from '../geometry/vector';
+import type { Obstacle, Room } from '../model/site';
+
+export type Sign = 1 | -1;
+type Signs = readonly [x: Sign, y: Sign, z: Sign];
+
+/** A place with known coordinates to hook a tape on. */
+export interface Corner {
+  name: string;
+  point: Vec3;
+  /** Which end of its box it lies at, on each axis. */
+  ends: Signs;
+  /** The way that a tape is most likely pulled from it, on each axis. */
+  directions: Signs;
+}
+
+const SIGNS = [-1, 1] as const;
+const BOX_ENDS = SIGNS.flatMap((z) => SIGNS.flatMap((y) => SIGNS.map((x): Signs => [x, y, z])));
+
+/** A room has a corner wherever two walls meet its floor or its ceiling. */
+export function roomCorners(room: Room): Corner[] {
+  return BOX_ENDS.flatMap((ends) => {
+    const point = vectorFrom((axis) => room[`${ends[axis] < 0 ? 'min' : 'max'}${AXIS_NAMES[axis]}`] ?? NaN);
+    const inward = vectorFrom((axis) => -ends[axis]) as Signs;
+    return point.some(Number.isNaN) ? [] : [{ name: cornerName(ends), point, ends, directions: inward }];
+  });
+}
+
+export function obstacleCorners({ box }: Obstacle): Corner[] {
+  return BOX_ENDS.map((ends) => ({
+    name: cornerName(ends),
+    point: vectorFrom((axis) => (ends[axis] < 0 ? box.min : box.max)[axis]),
+    ends,
+    directions: [ends[0], ends[1], 1],
+  }));
+}
+
+function cornerName([x, y, z]: Signs): string {
+  return `${z < 0 ? 'Bottom' : 'Top'} ${y < 0 ? 'south' : 'north'}${x < 0 ? 'west' : 'east'}`;
+}
