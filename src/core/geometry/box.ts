@@ -1,3 +1,4 @@
+import type { Segment } from './segment';
 import { AXES, EPSILON, vectorFrom, type Vec3 } from './vector';
 
 /** An axis-aligned box. */
@@ -21,4 +22,19 @@ export function boxEnlarged(box: Box, margin: number): Box {
 /** Whether the boxes share volume. Touching does not count. */
 export function boxesOverlap(a: Box, b: Box): boolean {
   return AXES.every((axis) => a.min[axis] < b.max[axis] - EPSILON && b.min[axis] < a.max[axis] - EPSILON);
+}
+
+export function boxEdges({ min, max }: Box): Segment[] {
+  return AXES.flatMap((along) =>
+    [min, max].flatMap((next) =>
+      [min, max].map((last): Segment => {
+        const cornerAt = (end: Vec3): Vec3 => vectorFrom((axis) => [end, next, last][(axis - along + 3) % 3][axis]);
+        return [cornerAt(min), cornerAt(max)];
+      }),
+    ),
+  );
+}
+
+export function boxCorners({ min, max }: Box): Vec3[] {
+  return Array.from({ length: 8 }, (_, bits) => vectorFrom((axis) => (bits & (1 << axis) ? max : min)[axis]));
 }

@@ -1,4 +1,4 @@
-import { boxAround, boxEnlarged, boxesOverlap, type Box } from '../geometry/box';
+import { boxAround, boxEdges, boxEnlarged, boxesOverlap, type Box } from '../geometry/box';
 import { solidBoxes } from '../geometry/openings';
 import { segmentBridge, segmentEntersBox, segmentsThrough, segmentsWithin, type Segment } from '../geometry/segment';
 import { add, AXES, directionBetween, EPSILON, scale, vectorFrom, type Vec3 } from '../geometry/vector';
@@ -42,17 +42,6 @@ export function findClashes(runs: readonly Run[]): Clash[] {
   return clashes;
 }
 
-function edgesOf({ min, max }: Box): Segment[] {
-  return AXES.flatMap((along) =>
-    [min, max].flatMap((next) =>
-      [min, max].map((last): Segment => {
-        const cornerAt = (end: Vec3): Vec3 => vectorFrom((axis) => [end, next, last][(axis - along + 3) % 3][axis]);
-        return [cornerAt(min), cornerAt(max)];
-      }),
-    ),
-  );
-}
-
 /** Whether the segment comes within `radius` of one of the box's faces or edges, or of its inside. */
 function comesWithin(segment: Segment, box: Box, radius: number): boolean {
   const thickened = AXES.map((across) => ({
@@ -61,7 +50,7 @@ function comesWithin(segment: Segment, box: Box, radius: number): boolean {
   }));
   return (
     thickened.some((slab) => segmentEntersBox(segment, slab)) ||
-    edgesOf(box).some((edge) => segmentsWithin(segment, edge, radius))
+    boxEdges(box).some((edge) => segmentsWithin(segment, edge, radius))
   );
 }
 
