@@ -9,7 +9,7 @@ import { Text } from '@/ui/Text';
 import { RADIUS, SPACE, TARGET_SIZE, themedStyles, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-const DRAWING_SIZE = 108;
+const DRAWING_SIZE = 100;
 const REACH = DRAWING_SIZE / 2;
 
 /** Degrees clockwise from the right, as the Corner view shows each direction. */
@@ -97,7 +97,7 @@ function FaceDrawing({ face }: { face: Face | null }): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  picker: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  picker: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, marginTop: SPACE.xs },
   side: { flex: 1, maxWidth: DRAWING_SIZE + SPACE.lg, gap: SPACE.lg },
   option: {
     minHeight: TARGET_SIZE,
