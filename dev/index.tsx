@@ -5,4 +5,8 @@ import { registerRootComponent } from 'expo';
 import { realDevices } from '@/devices/realDevices';
 import { Root } from '@/Root';
 
-registerRootComponent(() => <Root devices={realDevices} />);
+import { simulatedSight } from './simulatedSight';
+
+const devices = { ...realDevices, sights: [...realDevices.sights, simulatedSight] };
+
+registerRootComponent(() => <Root devices={devices} />);

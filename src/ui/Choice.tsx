@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 interface Props<Value> extends FieldProps {
   options: readonly Value[];
   labelOf: (option: Value) => string;
+  /** A drawing to go above an option's label. */
+  pictureOf?: (option: Value) => ReactNode;
   value: Value | null;
   onChange: (option: Value) => unknown;
   /** Lays the options out in an even grid. Otherwise they share a line while they fit. */
@@ -18,7 +20,7 @@ interface Props<Value> extends FieldProps {
 
 /** One of a few options, all in view. */
 export function Choice<Value extends string | number>(props: Props<Value>): ReactNode {
-  const { options, labelOf, value, onChange, columns, isDisabled, ...field } = props;
+  const { options, labelOf, pictureOf, value, onChange, columns, isDisabled, ...field } = props;
   const styles = useStyles();
   // Just too wide for one more to fit on the line; growing then evens them out.
   const cell = columns !== undefined && { flexBasis: `${100 / (columns + 1) + 1}%` as const };
@@ -34,6 +36,7 @@ export function Choice<Value extends string | number>(props: Props<Value>): Reac
             onPress={() => void onChange(option)}
             style={[styles.option, cell, option === value && styles.chosen]}
           >
+            {pictureOf?.(option)}
             <Text variant="strong" tone={option === value ? 'panel' : 'ink'} style={styles.label}>
               {labelOf(option)}
             </Text>

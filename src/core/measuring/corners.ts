@@ -1,4 +1,5 @@
-import { AXIS_NAMES, vectorFrom, type Vec3 } from '../geometry/vector';
+import type { Face } from '../geometry/face';
+import { AXIS_NAMES, vectorFrom, type AxisName, type Vec3 } from '../geometry/vector';
 import type { Obstacle, Room } from '../model/site';
 
 export type Sign = 1 | -1;
@@ -16,6 +17,10 @@ export interface Corner {
 
 const SIGNS = [-1, 1] as const;
 const BOX_ENDS = SIGNS.flatMap((z) => SIGNS.flatMap((y) => SIGNS.map((x): Signs => [x, y, z])));
+
+export function faceAlong(axis: AxisName, sign: Sign): Face {
+  return `${sign > 0 ? '+' : '-'}${axis}`;
+}
 
 /** A room has a corner wherever two walls meet its floor or its ceiling. */
 export function roomCorners(room: Room): Corner[] {

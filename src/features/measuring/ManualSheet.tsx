@@ -12,11 +12,12 @@ import { useLengths } from '@/ui/length/useLengths';
 import { Sheet } from '@/ui/Sheet';
 import { useSchemaForm } from '@/ui/useSchemaForm';
 
+import { PointPreview } from './PointPreview';
 import type { MeasureRequest } from './request';
 
 const ManualSchema = v.object({ point: pointSchema });
 
-export function ManualSheet({ subject, point, check, onSave, onClose }: MeasureRequest): ReactNode {
+export function ManualSheet({ project, subject, point, check, onSave, onClose }: MeasureRequest): ReactNode {
   const { unit } = useLengths();
   const { control, handleSubmit, formState } = useSchemaForm(ManualSchema, { point: pointDraft(point, unit) });
   const { isDirty, isSubmitted } = formState;
@@ -36,6 +37,8 @@ export function ManualSheet({ subject, point, check, onSave, onClose }: MeasureR
       subtitle={subject}
       hasUnsavedInput={isDirty}
       onClose={onClose}
+      picture={<PointPreview project={project} label={subject} point={typed} />}
+      pictureHeight={180}
       footer={<Button grow variant="primary" label="Save" onPress={save} />}
     >
       <Column gap="sm">

@@ -68,7 +68,7 @@ export function LengthField<Values extends FieldValues, Output>(props: Props<Val
   const message = fieldState.error?.message ?? (parsed.ok || isFocused || isBlank(draft) ? undefined : parsed.message);
   const problem =
     message === undefined ? null : { message, suggestions: parsed.ok ? [] : parsed.suggestions, onAccept: replace };
-  const ownProblem = useRowProblem(label, problem);
+  const ownProblem = useRowProblem(axis && label !== axis ? `${axis} ${label}` : label, problem);
 
   const echo = echoOf(draft);
   const size = FIGURE_SIZES.find((size) => draft.text.length * CHARACTER_WIDTH * TYPE[size].fontSize <= room);
@@ -76,7 +76,7 @@ export function LengthField<Values extends FieldValues, Output>(props: Props<Val
     <Column gap="xs" style={styles.field}>
       <Text variant="label">
         {axis && <AxisLetter axis={axis} />}
-        {label !== axis && (axis ? `  ${label}` : label)}
+        {label !== axis && (axis ? ` ${label}` : label)}
       </Text>
       <View
         onLayout={({ nativeEvent }) => setRoom((nativeEvent.layout.width - SPACE.md) / textScale())}

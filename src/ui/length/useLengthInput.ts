@@ -3,6 +3,7 @@ import { Platform, type TextInput, type TextInputProps } from 'react-native';
 
 import { afterKey, type LengthKey } from '@/core/lengths/keys';
 
+import { useOneAtATime } from '../useOneAtATime';
 import { useKeypadHost, usesKeypad } from './keypadHost';
 
 interface Options {
@@ -28,6 +29,7 @@ export function useLengthInput(options: Options): LengthInput {
   const [hasKeypad] = useState(usesKeypad);
   const [isFocused, setFocused] = useState(false);
   const [isAllSelected, setAllSelected] = useState(false);
+  const submit = useOneAtATime(() => onSubmit?.());
   const isCommitted = useRef(false);
   const keptText = isAllSelected ? '' : text;
 
@@ -103,7 +105,7 @@ export function useLengthInput(options: Options): LengthInput {
       setFocused(false);
       commit();
     },
-    onSubmitEditing: () => moveOn() || onSubmit?.(),
+    onSubmitEditing: () => moveOn() || submit(),
   };
   return { isFocused, inputProps, replace };
 }
