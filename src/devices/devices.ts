@@ -9,6 +9,8 @@ import type { Sight } from './sight.types';
 export interface Devices {
   openDatabase: OpenDatabase;
   newId: NewId;
+  /** Keeps the screen on until the function that it returns is called. */
+  keepAwake: () => () => void;
   files: Files;
   printer: Printer;
   /** AR Assist tries the first, and offers the others where that one is unavailable. */

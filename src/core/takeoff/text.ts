@@ -7,7 +7,9 @@ import { countLabel, FACE_WORDS, faceLabel, FITTING_LABELS, ROLE_LABELS } from '
 import type { PipeDimensions } from '../model/pipe';
 import type { InlineFitting } from '../model/route';
 import type { LengthUnit } from '../model/settings';
-import type { CuttingPlan } from '../stock/cuttingPlan';
+import type { Prices } from '../pricing/prices';
+import type { CuttingPlan, Stick } from '../stock/cuttingPlan';
+import type { Seat } from './inlineFittings';
 import { totalOf } from './joints';
 import type { RollingOffset } from './rollingOffset';
 import { roundedTerms } from './rounding';
@@ -55,6 +57,15 @@ export function feetText(inches: number, unit: LengthUnit): string {
 /** `3 sticks of 10 ft`. */
 export function sticksText({ sticks, stockIn }: CuttingPlan, unit: LengthUnit): string {
   return `${countLabel(sticks.length, 'stick')} of ${feetText(stockIn, unit)}`;
+}
+
+export function offcutText({ offcutIn }: Stick, unit: LengthUnit, isEstimate: boolean): string {
+  return offcutIn > 0 ? `Offcut ${cutText(offcutIn, unit, isEstimate)}` : 'No offcut';
+}
+
+export function hangerSpacingText({ hangerSpacingFt, riserSpacingFt }: Prices, unit: LengthUnit): string {
+  const [level, riser] = [hangerSpacingFt, riserSpacingFt].map((feet) => feetText(feet * INCHES_PER_FOOT, unit));
+  return `One hanger for every ${level} of pipe, or every ${riser} of riser.`;
 }
 
 /** Null where the plan needs no more than the minimum by length. */
@@ -107,4 +118,10 @@ export function dimensionFigures(dimensions: PipeDimensions, unit: LengthUnit): 
 /** `Valve 24" from Start`. */
 export function inlineFittingText({ kind, distanceIn, from }: InlineFitting, unit: LengthUnit): string {
   return `${FITTING_LABELS[kind]} ${formatLength(distanceIn, unit)} from ${ROLE_LABELS[from]}`;
+}
+
+/** `On segment 2, 12" past the center of the 90° elbow`. */
+export function seatText({ leg, offsetIn }: Seat, unit: LengthUnit): string {
+  const [{ name }] = leg.joints;
+  return `On segment ${leg.index + 1}, ${formatLength(offsetIn, unit)} past ${leg.index === 0 ? name : `the center of the ${name}`}`;
 }

@@ -1,0 +1,4 @@
+import { PricesScreen } from '@/features/prices/PricesScreen';
+import { withProject } from '@/features/projects/withProject';
+
+export default withProject(PricesScreen);

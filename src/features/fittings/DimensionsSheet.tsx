@@ -1,0 +1,107 @@
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { catalogEntry, fittingEntry } from '@/core/catalog/catalog';
+import { doubtsAbout } from '@/core/catalog/plausibility';
+import { pipeTypeLabel } from '@/core/model/labels';
+import type { PipeDimensions, PipeType } from '@/core/model/pipe';
+import type { Project } from '@/core/model/project';
+import { setCustomFitting } from '@/core/project/fittingEdits';
+import { originText } from '@/core/takeoff/text';
+import { useEditProject } from '@/features/projects/useEditProject';
+import { Button } from '@/ui/Button';
+import { Checkbox } from '@/ui/Checkbox';
+import { Dialog } from '@/ui/Dialog';
+import { FieldNote } from '@/ui/Field';
+import { Column } from '@/ui/layout';
+import { useLengths } from '@/ui/length/useLengths';
+import { Notice } from '@/ui/Notice';
+import { Sheet } from '@/ui/Sheet';
+import { useSchemaForm } from '@/ui/useSchemaForm';
+
+import { DimensionFields } from './DimensionFields';
+import { dimensionsSchema, typedDimensions } from './dimensionsForm';
+
+const CONSEQUENCE = 'If you change one, routes in this pipe need a re-solve.';
+
+interface Props {
+  project: Project;
+  type: PipeType;
+  onSaved: (project: Project) => unknown;
+  onClose: () => void;
+}
+
+/** Enters or confirms the fitting dimensions of one material and size. */
+export function DimensionsSheet({ project, type, onSaved, onClose }: Props): ReactNode {
+  const { unit } = useLengths();
+  const editProject = useEditProject(project);
+  // As they were on opening: the sheet stays up for a moment after it has saved others.
+  const [{ dimensions, origin }] = useState(() => fittingEntry(type, project.customFittings));
+  const isEstimate = origin.kind === 'ESTIMATE';
+  const { control, formState, handleSubmit } = useSchemaForm(
+    dimensionsSchema(dimensions, unit),
+    typedDimensions(dimensions, unit, !isEstimate),
+  );
+  const checked = useController({ control, name: 'isChecked' });
+  const [doubted, setDoubted] = useState<{ entered: PipeDimensions; doubts: string[] } | null>(null);
+
+  async function store(entered: PipeDimensions | null, options?: { undoMessage: string }): Promise<void> {
+    setDoubted(null);
+    const saved = await editProject((current) => setCustomFitting(current, type, entered), options);
+    if (saved) await onSaved(saved);
+  }
+
+  const save = handleSubmit((entered) => {
+    const doubts = doubtsAbout(entered, catalogEntry(type).dimensions, unit);
+    return doubts.length > 0 ? setDoubted({ entered, doubts }) : store(entered);
+  });
+
+  const footer = (
+    <Column fill gap="sm">
+      {isEstimate && (
+        <Checkbox
+          label="These match the fittings in hand"
+          checked={checked.field.value}
+          onChange={checked.field.onChange}
+        />
+      )}
+      <FieldNote error={checked.fieldState.error?.message} />
+      <Button variant="primary" label={isEstimate ? 'Confirm' : 'Save'} onPress={save} />
+    </Column>
+  );
+  return (
+    <Sheet
+      title="Fitting dimensions"
+      subtitle={pipeTypeLabel(type)}
+      footer={footer}
+      hasUnsavedInput={formState.isDirty}
+      onClose={onClose}
+    >
+      {isEstimate ? (
+        <Notice
+          mood="warning"
+          title="These figures are estimates"
+          message={`Before you cut, measure the fittings that you will use, and correct or confirm each figure. ${CONSEQUENCE}`}
+        />
+      ) : (
+        <Notice title={originText(origin)} message={`These figures are in force. ${CONSEQUENCE}`} />
+      )}
+      <DimensionFields control={control} material={type.material} />
+      {origin.kind === 'CUSTOM' && (
+        <Button
+          label="Go back to the catalog"
+          onPress={() => store(null, { undoMessage: `${pipeTypeLabel(type)} uses the catalog again.` })}
+        />
+      )}
+      {doubted && (
+        <Dialog
+          title="Are these right?"
+          message={doubted.doubts.join('\n\n')}
+          closeLabel="Check again"
+          confirm={{ label: 'They are right', onPress: () => store(doubted.entered) }}
+          onClose={() => setDoubted(null)}
+        />
+      )}
+    </Sheet>
+  );
+}

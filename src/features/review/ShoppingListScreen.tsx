@@ -1,0 +1,52 @@
+import { useMemo, type ReactNode } from 'react';
+
+import { pipeTypeLabel } from '@/core/model/labels';
+import { billOf } from '@/core/pricing/bill';
+import { costedRoutes, coverageText } from '@/core/pricing/cost';
+import { DISCLAIMER } from '@/core/takeoff/text';
+import { TotalFigure } from '@/features/prices/TotalFigure';
+import type { ProjectProps } from '@/features/projects/withProject';
+import { projectPath } from '@/features/shell/paths';
+import { EmptyState } from '@/ui/EmptyState';
+import { useLengths } from '@/ui/length/useLengths';
+import { Notice } from '@/ui/Notice';
+import { List } from '@/ui/Panel';
+import { Screen } from '@/ui/Screen';
+
+import { ShoppingGroup } from './ShoppingGroup';
+
+export function ShoppingListScreen({ project }: ProjectProps): ReactNode {
+  const { unit } = useLengths();
+  const { groups, currency, cost, shoppingCost } = useMemo(
+    () => billOf(project, costedRoutes(project), unit),
+    [project, unit],
+  );
+  const page = { title: 'Shopping list', subtitle: project.name, parent: projectPath(project.id) };
+  if (groups.length === 0) {
+    return (
+      <Screen {...page}>
+        <EmptyState
+          title="Nothing to buy yet"
+          message="Solve a route, and its sticks, fittings and hangers show here."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen {...page}>
+      <List>
+        <TotalFigure
+          label="Whole sticks, fittings and hangers"
+          total={shoppingCost}
+          currency={currency}
+          note={coverageText(project)}
+        />
+        <TotalFigure isSecondary label="Pipe used and fittings" total={cost} currency={currency} />
+      </List>
+      {groups.map((group) => (
+        <ShoppingGroup key={pipeTypeLabel(group.type)} project={project} group={group} />
+      ))}
+      <Notice message={DISCLAIMER} />
+    </Screen>
+  );
+}
