@@ -7,6 +7,8 @@ import { requiredContext } from '../requiredContext';
 
 /** Room for a field's label above it, and for the start of a message below. */
 const REVEAL_MARGIN = 36;
+/** The keypad outstays the focus, so that it neither blinks between fields nor moves a button in mid-press. */
+const LINGER_MS = 150;
 const DOCUMENT_POSITION_FOLLOWING = 4;
 
 /** The length field that has the focus. */
@@ -61,7 +63,7 @@ export function usePageKeypad(scroller: RefObject<ScrollView | null>): PageKeypa
       },
       claimKeypad(claim) {
         setTarget(claim);
-        return () => setTarget((current) => (current === claim ? null : current));
+        return () => void setTimeout(() => setTarget((current) => (current === claim ? null : current)), LINGER_MS);
       },
     };
   }, []);
