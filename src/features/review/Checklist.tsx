@@ -1,12 +1,12 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 
 import { pipeTypeLabel } from '@/core/model/labels';
-import type { Bill } from '@/core/pricing/bill';
+import { billOf } from '@/core/pricing/bill';
 import { setTicks, tickedTagsOf } from '@/core/takeoff/checklist';
 import { offcutText } from '@/core/takeoff/text';
 import { useEditProject } from '@/features/projects/useEditProject';
-import type { ProjectProps } from '@/features/projects/withProject';
+import type { RouteProps } from '@/features/projects/withProject';
 import { useDevices } from '@/features/shell/services';
 import { Button } from '@/ui/Button';
 import { FieldNote } from '@/ui/Field';
@@ -20,13 +20,14 @@ import { Text } from '@/ui/Text';
 import { ChecklistRow } from './ChecklistRow';
 import { StickDrawing } from './StickDrawing';
 
-/** The cuts in the bill of one route, in the order of its cutting plan. */
-export function Checklist({ project, bill }: ProjectProps & { bill: Bill }): ReactNode {
+/** A route's cuts, in the order of its cutting plan. */
+export function Checklist({ project, route }: RouteProps): ReactNode {
   const { keepAwake } = useDevices();
   const { unit } = useLengths();
   const editProject = useEditProject(project);
   useFocusEffect(useCallback(() => keepAwake(), [keepAwake]));
 
+  const bill = useMemo(() => billOf(project, [route], unit), [project, route, unit]);
   const [takeoff] = bill.takeoffs;
   const [{ plan, type }] = bill.groups;
   const ticked = tickedTagsOf(takeoff);

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { billOf } from '@/core/pricing/bill';
 import { cutRefusalOf } from '@/core/takeoff/refusal';
+import { takeoffOf } from '@/core/takeoff/routeTakeoff';
 import type { RouteProps } from '@/features/projects/withProject';
 import { routePath } from '@/features/shell/paths';
 import { Button } from '@/ui/Button';
@@ -17,8 +17,7 @@ const UNCONFIRMED = 'The fitting dimensions are estimates. Confirm them in Revie
 /** A link or the browser's history can lead here past Review's gate, so the screen checks for itself. */
 export function ChecklistScreen({ project, route }: RouteProps): ReactNode {
   const { unit } = useLengths();
-  const bill = useMemo(() => billOf(project, [route], unit), [project, route, unit]);
-  const refusal = cutRefusalOf(project, route, unit) ?? (bill.takeoffs[0].isEstimate ? UNCONFIRMED : null);
+  const refusal = cutRefusalOf(project, route, unit) ?? (takeoffOf(project, route)?.isEstimate ? UNCONFIRMED : null);
   const reviewPath = routePath(project.id, route.id, 'review');
   return (
     <Screen title="Cut checklist" subtitle={route.name} parent={reviewPath}>
@@ -27,7 +26,7 @@ export function ChecklistScreen({ project, route }: RouteProps): ReactNode {
           <Button variant="primary" label="Open Review" onPress={() => router.dismissTo(reviewPath)} />
         </EmptyState>
       ) : (
-        <Checklist project={project} bill={bill} />
+        <Checklist project={project} route={route} />
       )}
     </Screen>
   );
