@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 
 import { newRoute } from '@/core/project/create';
 import { withRoute } from '@/core/project/routeEdits';
+import { ProjectCost } from '@/features/prices/ProjectCost';
+import { UnitPrices } from '@/features/prices/UnitPrices';
 import { RoutesSection } from '@/features/routes/RoutesSection';
 import { routePath } from '@/features/shell/paths';
 import { useDevices } from '@/features/shell/services';
@@ -41,6 +43,8 @@ export function ProjectScreen({ project }: ProjectProps): ReactNode {
     >
       <RoutesSection project={project} />
       <SiteSection project={project} />
+      <ProjectCost project={project} />
+      <UnitPrices project={project} />
     </Screen>
   );
 }
