@@ -59,6 +59,8 @@ export const TYPE = {
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
   strong: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 19 },
+  /** Lettering inside a drawing. */
+  note: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
   label: { fontFamily: FONTS.bold, fontSize: 14, lineHeight: 19 },
   overline: { fontFamily: FONTS.bold, fontSize: 14, lineHeight: 19, letterSpacing: 1, textTransform: 'uppercase' },
   figure: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 25, fontVariant: ['tabular-nums'] },

@@ -1,10 +1,53 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Path } from 'react-native-svg';
 
+import { framing } from '@/core/drawing/camera';
+import { drawFrame } from '@/core/drawing/frame/frame';
+import { siteModelOf } from '@/core/drawing/model/siteModel';
+import { projectionOf, QUICK_VIEWS } from '@/core/drawing/projection';
+import { plumbingOf } from '@/core/drawing/scenery';
 import type { RouteProps } from '@/features/projects/withProject';
+import { useDrawingColors } from '@/ui/drawingColors';
+import { useLengths } from '@/ui/length/useLengths';
+import { useColors } from '@/ui/theme';
 
-import { SitePreview } from './SitePreview';
+import { layersOf } from './canvas/layers';
+import { Paper } from './canvas/Paper';
+import { useViewport } from './canvas/useViewport';
 
-/** A still picture of a route in its site, which fills its box. */
+/** A still picture of a route among what it must keep clear of. It fills its box. */
 export function RoutePicture({ project, route }: RouteProps): ReactNode {
-  return <SitePreview project={{ ...project, routes: [route] }} />;
+  const colors = useColors();
+  const inks = useDrawingColors();
+  const { unit } = useLengths();
+  const [viewport, measure] = useViewport();
+
+  const picture = useMemo(() => {
+    if (!viewport) return null;
+    const converted = project.routes.filter(({ id, status }) => status === 'CONVERTED' && id !== route.id);
+    const model = siteModelOf({ ...project, routes: [...converted, route] }, { routeId: route.id });
+    const scenery = {
+      model,
+      ...plumbingOf(project, model, [route], route.id),
+      selectedSegment: null,
+      hasShells: false,
+      unit,
+    };
+    const sheet = drawFrame(scenery, projectionOf(framing(model.framed, QUICK_VIEWS.Corner, viewport, 0), viewport));
+    const layers = layersOf(scenery, inks, colors).filter(([layer]) => sheet[layer]);
+    return (
+      <Paper viewport={viewport}>
+        {layers.map(([layer, paint]) => (
+          <Path key={layer} d={sheet[layer]} {...paint} />
+        ))}
+      </Paper>
+    );
+  }, [project, route, viewport, unit, inks, colors]);
+
+  return (
+    <View onLayout={measure} style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.canvas }}>
+      {picture}
+    </View>
+  );
 }

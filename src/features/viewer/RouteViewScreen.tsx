@@ -1,24 +1,81 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { pipeTypeLabel } from '@/core/model/labels';
+import { sceneOf } from '@/core/project/sceneOf';
 import type { RouteProps } from '@/features/projects/withProject';
-import { routePath } from '@/features/shell/paths';
-import { Button } from '@/ui/Button';
+import { ConvertButton } from '@/features/routes/ConvertButton';
+import { RouteNotices } from '@/features/routes/RouteNotices';
+import { StatusBadge } from '@/features/routes/StatusBadge';
+import { routePath, type RoutePage } from '@/features/shell/paths';
+import { Button, IconButton } from '@/ui/Button';
+import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
+import { SPACE } from '@/ui/theme';
 
-import { SitePreview } from './SitePreview';
+import { SegmentCallout } from './SegmentCallout';
+import { useSelectedSegment } from './selection';
+import { Viewer } from './Viewer';
 
 export function RouteViewScreen({ project, route }: RouteProps): ReactNode {
-  const review = (): void => router.push(routePath(project.id, route.id, 'review'));
+  const [selected, select] = useSelectedSegment(route);
+  const [hasNotices, setHasNotices] = useState(false);
+  const { id, name, material, size, status, solution } = route;
+  const editorPath = routePath(project.id, id);
+  const edit = (): void => router.dismissTo(editorPath);
+  const open = (page: RoutePage): void => router.navigate(routePath(project.id, id, page));
+  const canCompare = status !== 'CONVERTED' && sceneOf(project, route) !== null;
+
   return (
     <Screen
       isCanvas
       title="3D View"
-      subtitle={route.name}
-      parent={routePath(project.id, route.id)}
-      footer={<Button grow variant="primary" label="Review" onPress={review} />}
+      subtitle={size ? `${name} · ${pipeTypeLabel({ material, size })}` : name}
+      parent={editorPath}
+      actions={
+        <>
+          {canCompare && <Button variant="quiet" label="Compare" onPress={() => open('compare')} />}
+          {solution && <IconButton label="Edit route" icon={Pencil} onPress={edit} />}
+        </>
+      }
+      footer={
+        <>
+          <ConvertButton project={project} route={route} />
+          {solution ? (
+            <Button grow variant="primary" label="Review" onPress={() => open('review')} />
+          ) : (
+            <Button grow variant="primary" label="Edit route" icon={Pencil} onPress={edit} />
+          )}
+        </>
+      }
     >
-      <SitePreview project={project} routeId={route.id} />
+      <ScrollView
+        persistentScrollbar
+        tabIndex={hasNotices ? 0 : -1}
+        style={styles.notices}
+        contentContainerStyle={hasNotices && styles.padded}
+      >
+        <Column gap="xs" onLayout={({ nativeEvent }) => setHasNotices(nativeEvent.layout.height > 0)}>
+          <RouteNotices project={project} route={route} />
+        </Column>
+      </ScrollView>
+      <Viewer
+        project={project}
+        routeId={id}
+        selectedSegment={selected}
+        onSelectSegment={select}
+        badge={<StatusBadge status={status} />}
+        callout={
+          selected !== null && <SegmentCallout project={project} route={route} index={selected} onSelect={select} />
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notices: { flexGrow: 0, flexShrink: 0, maxHeight: '34%' },
+  padded: { padding: SPACE.xs },
+});

@@ -26,7 +26,7 @@ export function RunsThumbnail({ runs, size = 56, isStale = false }: Props): Reac
         <Path d={floor} fill={colors.floor} />
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Path d={grid} stroke={colors.grid} strokeWidth={0.75 * UNITS_PER_PIXEL} />
-          <Path d={shadow} stroke={colors.shade} strokeOpacity={0.12} strokeWidth={bore} />
+          <Path d={shadow} stroke={colors.shadow} strokeWidth={bore} />
           {pipes.map(({ material, path }) => {
             const { fill, stroke } = colors.finishes[isStale ? 'stale' : material];
             return (

@@ -1,32 +1,12 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 
-import type { Vec3 } from '@/core/geometry/vector';
-import type { Project } from '@/core/model/project';
+import { useIsWide } from '@/ui/theme';
 
-import { RunsThumbnail } from './RunsThumbnail';
+import { Viewer, type ViewerProps } from './Viewer';
 
-interface Props {
-  project: Project;
-  routeId?: string;
-  obstacleId?: string;
-  marker?: { point: Vec3; label: string } | null;
-  selectedSegment?: number | null;
-  onSelectSegment?: (index: number | null) => void;
-}
+const MemoizedViewer = memo(Viewer);
 
-/** The picture beside an editor. It fills its box. */
-export function SitePreview({ project, routeId }: Props): ReactNode {
-  const [size, setSize] = useState(0);
-  const runs = project.routes.flatMap(({ id, material, solution }) =>
-    solution && id === (routeId ?? id) ? [{ material, corners: solution.corners }] : [],
-  );
-  return (
-    <View
-      style={{ flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' }}
-      onLayout={({ nativeEvent: { layout } }) => setSize(Math.min(layout.width, layout.height))}
-    >
-      {size > 0 && <RunsThumbnail runs={runs} size={size} />}
-    </View>
-  );
+/** The picture beside an editor. It follows an edit a moment late, so that typing and saving never wait for it. */
+export function SitePreview(props: ViewerProps): ReactNode {
+  return <MemoizedViewer {...useDeferredValue(props)} isInPage={!useIsWide()} />;
 }

@@ -1,0 +1,69 @@
+'worklet';
+
+import type { Vec3 } from '../../geometry/vector';
+import type { Pipework } from '../model/types';
+import { linePath, polygonPath } from '../paths';
+import { projectPoint, type Projection } from '../projection';
+import type { SeenBox } from './boxes';
+import { stackDepths } from './depthOrder';
+import { piecesOf, type Piece } from './pieces';
+import { heading, isInView, rectAround, rectsOverlap, stepFrom } from './plane';
+import { DEPTH_SLOTS, draw, type Sheet } from './sheet';
+import { discPath, shadingOf } from './solids';
+import { veilPath } from './veil';
+
+/** A flat band along each segment: a shadow, a shell, or a run that is too far off to need its fittings. */
+export function bandsPath(corners: readonly Vec3[], radiusPx: number, projection: Projection): string {
+  const points = corners.map((corner) => projectPoint(projection, corner));
+  let path = '';
+  for (let index = 1; index < points.length; index++) {
+    const from = points[index - 1];
+    const to = points[index];
+    const way = heading(from, to);
+    const bevel = 0.42 * radiusPx;
+    const cap = (end: typeof from, sign: number): ReturnType<typeof stepFrom>[] => [
+      stepFrom(end, way, sign * bevel, -sign * radiusPx),
+      stepFrom(end, way, sign * radiusPx, -sign * bevel),
+      stepFrom(end, way, sign * radiusPx, sign * bevel),
+      stepFrom(end, way, sign * bevel, sign * radiusPx),
+    ];
+    const band = cap(from, -1).concat(cap(to, 1));
+    if (isInView(rectAround(band), projection)) path += polygonPath(band);
+  }
+  return path;
+}
+
+/** The piece's outline, and the rim of whichever end is turned to the viewer. */
+function bodyPath({ rings, outline, isHalf }: Piece): string {
+  const first = rings[0];
+  const last = rings[rings.length - 1];
+  return (
+    (isHalf ? linePath(outline) : polygonPath(outline)) +
+    (first.axis[2] * first.radius < -1 && first.radius > 4 ? discPath(first) : '') +
+    (last.axis[2] * last.radius > 1 && last.radius > 4 ? discPath(last) : '')
+  );
+}
+
+export function drawPipes(
+  sheet: Sheet,
+  pipework: readonly Pipework[],
+  selectedSegment: number | null,
+  boxes: readonly SeenBox[],
+  projection: Projection,
+): void {
+  const runs = pipework.map((run) => piecesOf(run, projection, selectedSegment));
+  const depths = stackDepths(runs.flat());
+  let index = 0;
+  for (const pieces of runs) {
+    const bounds = rectAround(pieces.flatMap(({ outline }) => outline));
+    const nearby = boxes.filter((box) => rectsOverlap(bounds, box.bounds));
+    for (const piece of pieces) {
+      const slot = Math.max(0, DEPTH_SLOTS - 1 - depths[index++]);
+      const { shade, shine } = shadingOf(piece.rings);
+      draw(sheet, `${piece.finish}-${slot}`, bodyPath(piece));
+      draw(sheet, `shade-${slot}`, shade);
+      draw(sheet, `shine-${slot}`, shine);
+      draw(sheet, `veil-${slot}`, piece.finish === 'selected' ? '' : veilPath(piece, nearby, projection.toward));
+    }
+  }
+}

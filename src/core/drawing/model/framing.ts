@@ -1,0 +1,50 @@
+import { boxAround, boxCorners, boxEnlarged, type Box } from '../../geometry/box';
+import { AXIS_NAMES, distance, ORIGIN, vectorFrom, type Axis, type Vec3 } from '../../geometry/vector';
+import { ROLES, type Route } from '../../model/route';
+import { ROOM_SIDES, type Room, type RoomSide } from '../../model/site';
+import type { RoomModel } from './types';
+
+/** How much is shown around a point that stands alone. */
+const SURROUNDINGS_IN = 18;
+/** Past this many, the corners of their bounds frame the boxes about as well. */
+const MOST_FRAMED_BOXES = 60;
+
+/** Every point that the route is known to reach. */
+export function pointsOf(route: Route): Vec3[] {
+  const ends = ROLES.map((role) => route[role].point).filter((point) => point !== null);
+  return [...ends, ...route.passThrough.map(({ point }) => point), ...(route.solution?.corners ?? [])];
+}
+
+export function boxAt(point: Vec3, reach: number): Box {
+  return boxEnlarged({ min: point, max: point }, reach);
+}
+
+export function boundsOf(boxes: readonly Box[]): Box {
+  return boxAround(boxes.length > 0 ? boxes.flatMap(({ min, max }) => [min, max]) : [ORIGIN]);
+}
+
+/** The box with enough around it to show where it stands. */
+export function inContext(box: Box): Box {
+  return boxEnlarged(box, Math.max(SURROUNDINGS_IN / 2, distance(box.min, box.max) / 12));
+}
+
+export function framingPoints(boxes: readonly Box[]): Vec3[] {
+  return (boxes.length > MOST_FRAMED_BOXES ? [boundsOf(boxes)] : boxes).flatMap(boxCorners);
+}
+
+export function roomModelOf(room: Room, contents: Box, fault: RoomSide | null): RoomModel {
+  const border = Math.max(SURROUNDINGS_IN, distance(contents.min, contents.max) / 10);
+  const sideAt = (end: keyof Box, axis: Axis): number | undefined => room[`${end}${AXIS_NAMES[axis]}`];
+  const min = vectorFrom(
+    (axis) =>
+      sideAt('min', axis) ??
+      Math.min(contents.min[axis] - (axis === 2 ? 0 : border), (sideAt('max', axis) ?? Infinity) - border),
+  );
+  const max = vectorFrom((axis) => sideAt('max', axis) ?? Math.max(contents.max[axis], min[axis]) + border);
+  const sides = ROOM_SIDES.filter((side) => room[side] !== undefined).map((side) => ({
+    axis: AXIS_NAMES.findIndex((name) => side.endsWith(name)) as Axis,
+    end: side.startsWith('min') ? ('min' as const) : ('max' as const),
+    isFault: side === fault,
+  }));
+  return { box: { min, max }, sides };
+}

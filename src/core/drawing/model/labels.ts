@@ -1,0 +1,94 @@
+import { withCoordinate } from '../../geometry/openings';
+import { segmentsThrough, type Segment } from '../../geometry/segment';
+import { add, distance, scale, type Vec3 } from '../../geometry/vector';
+import { formatLength } from '../../lengths/format';
+import { faceLabel, ROLE_LABELS, ROOM_SIDE_LABELS } from '../../model/labels';
+import type { Route } from '../../model/route';
+import type { LengthUnit } from '../../model/settings';
+import type { Obstacle } from '../../model/site';
+import { pointsOf } from './framing';
+import type { Label, SiteModel, Subject } from './types';
+
+const MOST_CLASH_LABELS = 3;
+
+interface Options extends Subject {
+  /** Those near enough to the middle of the picture to be named. */
+  readonly routes: readonly Route[];
+  readonly obstacles: readonly Obstacle[];
+  readonly selectedSegment: number | null;
+  readonly unit: LengthUnit;
+  /** A small picture labels only its subject. */
+  readonly isBrief: boolean;
+}
+
+function pointLabel(key: string, kind: Label['kind'], text: string, point: Vec3): Label {
+  return { key, kind, text, anchor: [point, point], radius: 0 };
+}
+
+function endLabels({ ends }: SiteModel, route: Route): Label[] {
+  return ends.map(({ role, point, normal, radius }) => {
+    const { face } = route[role];
+    const text = face ? `${ROLE_LABELS[role]} ${faceLabel(face)}` : ROLE_LABELS[role];
+    return { ...pointLabel(role, 'end', text, point), radius, lean: normal ? scale(normal, -1) : undefined };
+  });
+}
+
+/** Longest first, after the selected one. */
+function lengthLabels({ subjectLine }: SiteModel, { selectedSegment, unit }: Options): Label[] {
+  if (!subjectLine) return [];
+  const { routeId, radius, corners } = subjectLine;
+  return segmentsThrough(corners)
+    .map((anchor, segmentIndex) => ({
+      key: `segment ${segmentIndex}`,
+      kind: segmentIndex === selectedSegment ? ('selected' as const) : ('length' as const),
+      text: formatLength(distance(...anchor), unit),
+      ...{ anchor, radius, extentIn: distance(...anchor), target: { routeId, segmentIndex } },
+    }))
+    .sort((a, b) => Number(b.kind === 'selected') - Number(a.kind === 'selected') || b.extentIn - a.extentIn);
+}
+
+/** Names the side of the room that made the route fail, where it is nearest to an end. */
+function faultSideLabels({ room, ends }: SiteModel, { failure }: Route): Label[] {
+  const side = room.sides.find(({ isFault }) => isFault);
+  if (!side || !failure?.roomSide || ends.length === 0) return [];
+  const position = room.box[side.end][side.axis];
+  const gapOf = (point: Vec3): number => Math.abs(point[side.axis] - position);
+  const [nearest] = ends.map(({ point }) => point).sort((a, b) => gapOf(a) - gapOf(b));
+  return [
+    pointLabel('side', 'alarm', ROOM_SIDE_LABELS[failure.roomSide], withCoordinate(nearest, side.axis, position)),
+  ];
+}
+
+function routeLabels(route: Route): Label[] {
+  const { id, name, solution } = route;
+  const stretches = solution ? segmentsThrough(solution.corners) : pointsOf(route).map((at): Segment => [at, at]);
+  const [anchor] = stretches.sort((a, b) => distance(...b) - distance(...a));
+  const radius = (solution?.dimensions.outsideDiaIn ?? 0) / 2;
+  return anchor ? [{ key: id, kind: 'route', text: name, anchor, radius, target: { routeId: id } }] : [];
+}
+
+function obstacleLabel({ id, name, box }: Obstacle): Label {
+  const label = pointLabel(id, 'name', name, scale(add(box.min, box.max), 0.5));
+  return { ...label, radius: null, extentIn: distance(box.min, box.max) / 3, target: { obstacleId: id } };
+}
+
+/** In order of importance, since a label that finds no room is left out. */
+export function labelsOf(model: SiteModel, options: Options): Label[] {
+  const { routes, obstacles, routeId, obstacleId, marker } = options;
+  const route = routes.find(({ id }) => id === routeId);
+  const stressed = obstacles.find(({ id }) => id === (obstacleId ?? route?.failure?.obstacleId));
+  const otherRoutes = routes.filter((other) => other !== route).flatMap(routeLabels);
+  const stress = (label: Label): Label => ({ ...label, kind: obstacleId ? 'marker' : 'alarm', extentIn: undefined });
+  const labels = [
+    ...(marker ? [pointLabel('marker', 'marker', marker.label, marker.point)] : []),
+    ...(route ? [...endLabels(model, route), ...faultSideLabels(model, route)] : []),
+    ...(stressed ? [stress(obstacleLabel(stressed))] : []),
+    ...model.clashes.slice(0, MOST_CLASH_LABELS).map((at, index) => pointLabel(`clash ${index}`, 'alarm', 'Clash', at)),
+    ...lengthLabels(model, options),
+    ...model.passThrough.map((at, index) => pointLabel(`point ${index}`, 'route', `Point ${index + 1}`, at)),
+    ...(route ? [] : otherRoutes),
+    ...obstacles.filter((other) => other !== stressed).map(obstacleLabel),
+    ...(route ? otherRoutes.map((label): Label => ({ ...label, kind: 'name' })) : []),
+  ];
+  return options.isBrief ? labels.filter(({ kind }) => !['length', 'route', 'name'].includes(kind)) : labels;
+}

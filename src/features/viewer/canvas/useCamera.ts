@@ -1,0 +1,104 @@
+import { useEffect, useMemo, useState } from 'react';
+import {
+  Easing,
+  ReduceMotion,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+  type DerivedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+
+import { afterMove, cameraBetween, framing, shifted, type Move } from '@/core/drawing/camera';
+import type { SiteModel } from '@/core/drawing/model/types';
+import { pivotNearness } from '@/core/drawing/picking';
+import {
+  projectionOf,
+  QUICK_VIEWS,
+  type Camera,
+  type Projection,
+  type ViewAngle,
+  type Viewport,
+} from '@/core/drawing/projection';
+import { ORIGIN } from '@/core/geometry/vector';
+
+import { useStable } from './useStable';
+
+const GLIDE = { duration: 380, easing: Easing.out(Easing.cubic) };
+/** A camera that has not moved for this long is at rest. */
+const PAUSE = { duration: 150, reduceMotion: ReduceMotion.Never };
+
+const UNPLACED: Camera = { ...QUICK_VIEWS.Corner, target: ORIGIN, scale: 0 };
+const UNMEASURED: Viewport = { width: 0, height: 0 };
+
+/** Worklets, to be called on the UI thread. */
+export interface CameraControls {
+  /** Follows a hand at once. */
+  move: (move: Move) => void;
+  glide: (move: Move) => void;
+  /** Makes whatever is at the middle of the picture the point to orbit. Nothing moves. */
+  takeHold: () => void;
+  /** Frames the subject, from the given angle or else the present one. */
+  fit: (angle: ViewAngle | null) => void;
+}
+
+export interface LiveCamera {
+  projection: DerivedValue<Projection>;
+  /** Where the camera last came to rest. Null until it is first placed. */
+  resting: Camera | null;
+  controls: CameraControls;
+}
+
+/** `coveredPx` of the picture's bottom is behind something, and is left out when framing. */
+export function useCamera(model: SiteModel, measured: Viewport | null, coveredPx: number): LiveCamera {
+  const viewport = measured ?? UNMEASURED;
+  const framed = useStable(model.framed);
+  const [resting, setResting] = useState<Camera | null>(null);
+  const flight = useSharedValue({ from: UNPLACED, to: UNPLACED });
+  const progress = useSharedValue(1);
+  /** The user has neither zoomed nor panned since the last fit, so the framing is still the app's to keep. */
+  const isFitted = useSharedValue(true);
+  const camera = useDerivedValue(() => cameraBetween(flight.get().from, flight.get().to, progress.get()));
+  const projection = useDerivedValue(() => projectionOf(camera.get(), viewport));
+
+  const { fly, fit } = useMemo(() => {
+    const fly = (to: Camera, glides: boolean): void => {
+      'worklet';
+      flight.set({ from: glides ? camera.get() : to, to });
+      progress.set(0);
+      progress.set(withTiming(1, glides ? GLIDE : PAUSE, (hasLanded) => hasLanded && scheduleOnRN(setResting, to)));
+    };
+    const fit = (angle: ViewAngle | null): void => {
+      'worklet';
+      const isPlaced = flight.get().to.scale > 0;
+      const to = framing(framed, angle ?? flight.get().to, viewport, coveredPx);
+      isFitted.set(true);
+      fly(to, isPlaced);
+      if (!isPlaced) scheduleOnRN(setResting, to);
+    };
+    return { fly, fit };
+  }, [camera, coveredPx, flight, framed, isFitted, progress, viewport]);
+
+  const controls = useMemo((): CameraControls => {
+    const make =
+      (glides: boolean) =>
+      (move: Move): void => {
+        'worklet';
+        if (!('turn' in move)) isFitted.set(false);
+        fly(afterMove(flight.get().to, move, viewport), glides);
+      };
+    const takeHold = (): void => {
+      'worklet';
+      fly(shifted(camera.get(), [0, 0, isFitted.get() ? 0 : pivotNearness(model, projection.get())]), false);
+    };
+    return { move: make(false), glide: make(true), takeHold, fit };
+  }, [camera, fit, flight, fly, isFitted, model, projection, viewport]);
+
+  // A changed subject is always framed anew. A changed picture size is, unless the user has chosen a framing.
+  useEffect(() => isFitted.set(true), [framed, isFitted]);
+  useEffect(() => {
+    if (measured) scheduleOnUI(() => isFitted.get() && fit(null));
+  }, [fit, isFitted, measured]);
+
+  return { projection, resting, controls };
+}

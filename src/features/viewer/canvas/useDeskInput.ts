@@ -1,0 +1,4 @@
+import type { UseDeskInput } from './useDeskInput.types';
+
+/** A phone has gestures alone. */
+export const useDeskInput: UseDeskInput = () => false;
