@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useRef, useState, type ReactNode } from 'react';
+import { useController, type FieldErrors } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 
 import { catalogEntry, fittingEntry } from '@/core/catalog/catalog';
 import { doubtsAbout } from '@/core/catalog/plausibility';
@@ -22,7 +23,7 @@ import { useSchemaForm } from '@/ui/useSchemaForm';
 import { DimensionFields } from './DimensionFields';
 import { dimensionsSchema, typedDimensions } from './dimensionsForm';
 
-const CONSEQUENCE = 'If you change one, routes in this pipe need a re-solve.';
+const CONSEQUENCE = 'After a change, routes in this pipe must be solved again.';
 
 interface Props {
   project: Project;
@@ -43,6 +44,7 @@ export function DimensionsSheet({ project, type, onSaved, onClose }: Props): Rea
     typedDimensions(dimensions, unit, !isEstimate),
   );
   const checked = useController({ control, name: 'isChecked' });
+  const scroller = useRef<ScrollView>(null);
   const [doubted, setDoubted] = useState<{ entered: PipeDimensions; doubts: string[] } | null>(null);
 
   async function store(entered: PipeDimensions | null, options?: { undoMessage: string }): Promise<void> {
@@ -51,20 +53,18 @@ export function DimensionsSheet({ project, type, onSaved, onClose }: Props): Rea
     if (saved) await onSaved(saved);
   }
 
+  // A length in error takes the focus by itself. The box, at the foot of the page, has to be brought into view.
+  function showBox({ isChecked, ...lengthErrors }: FieldErrors): void {
+    if (isChecked && Object.keys(lengthErrors).length === 0) scroller.current?.scrollToEnd();
+  }
+
   const save = handleSubmit((entered) => {
     const doubts = doubtsAbout(entered, catalogEntry(type).dimensions, unit);
     return doubts.length > 0 ? setDoubted({ entered, doubts }) : store(entered);
-  });
+  }, showBox);
 
   const footer = (
     <Column fill gap="sm">
-      {isEstimate && (
-        <Checkbox
-          label="These match the fittings in hand"
-          checked={checked.field.value}
-          onChange={checked.field.onChange}
-        />
-      )}
       <FieldNote error={checked.fieldState.error?.message} />
       <Button variant="primary" label={isEstimate ? 'Confirm' : 'Save'} onPress={save} />
     </Column>
@@ -87,6 +87,14 @@ export function DimensionsSheet({ project, type, onSaved, onClose }: Props): Rea
         <Notice title={originText(origin)} message={`These figures are in force. ${CONSEQUENCE}`} />
       )}
       <DimensionFields control={control} material={type.material} />
+      <FieldNote hint="These figures apply to this project, and new projects start with them." />
+      {isEstimate && (
+        <Checkbox
+          label="These match the fittings in hand"
+          checked={checked.field.value}
+          onChange={checked.field.onChange}
+        />
+      )}
       {origin.kind === 'CUSTOM' && (
         <Button
           label="Go back to the catalog"

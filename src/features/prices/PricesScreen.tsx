@@ -66,20 +66,18 @@ export function PricesScreen({ project }: ProjectProps): ReactNode {
       isDone={isDone}
       onSave={save}
     >
+      <Panel>
+        <FormTextField
+          control={form.control}
+          name="currency"
+          label="Currency"
+          hint="A three-letter code. Changing it converts nothing."
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <CopyPrices project={project} form={form} />
+      </Panel>
       {leading.length > 0 && <Section title="In this project">{leading.map(panelFor)}</Section>}
-      <Section title="All prices">
-        <Panel>
-          <FormTextField
-            control={form.control}
-            name="currency"
-            label="Currency"
-            hint="A three-letter code, such as USD or CAD. Changing it converts nothing."
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-          <CopyPrices project={project} form={form} />
-        </Panel>
-      </Section>
       <Section title="Other pipe">
         <Choice
           label="Material"
@@ -95,4 +93,4 @@ export function PricesScreen({ project }: ProjectProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ folded: { paddingVertical: SPACE.xs } });
+const styles = StyleSheet.create({ folded: { paddingVertical: SPACE.sm } });

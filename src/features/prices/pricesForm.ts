@@ -13,6 +13,7 @@ import { parsePrice, priceText } from '@/core/pricing/typedPrice';
 import { lengthDraft, lengthSchema, type LengthDraft } from '@/ui/length/draft';
 
 const METERS_PER_FOOT = (INCHES_PER_FOOT * MM_PER_INCH) / 1000;
+const BARE_NUMBER = /^[\d\s.,/¼-¾+-]+$/;
 
 /** Sticks and spacings are spoken of in feet or meters, so that is what a bare number means in their fields. */
 export function longUnitOf(unit: LengthUnit): 'm' | 'ft' {
@@ -29,7 +30,7 @@ function feetSchema(minFt: number, maxFt: number): v.GenericSchema<LengthDraft, 
   return v.pipe(
     v.custom<LengthDraft>((draft) => typeof draft === 'object'),
     v.transform((draft) =>
-      /^[\d.,]+$/.test(draft.text.trim()) ? { ...draft, text: `${draft.text} ${longUnitOf(draft.unit)}` } : draft,
+      BARE_NUMBER.test(draft.text.trim()) ? { ...draft, text: `${draft.text} ${longUnitOf(draft.unit)}` } : draft,
     ),
     lengthSchema({ min: minFt * INCHES_PER_FOOT, max: maxFt * INCHES_PER_FOOT }),
     v.transform((inches) => inches / INCHES_PER_FOOT),

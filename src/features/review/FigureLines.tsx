@@ -10,7 +10,9 @@ import { SPACE } from '@/ui/theme';
 export function FigureLines({ figures }: { figures: readonly Figure[] }): ReactNode {
   return figures.map(({ label, text }, index) => (
     <Row key={index} testID="figure" accessible wrap gap="none" align="baseline" style={styles.line}>
-      <Text variant="caption">{label}</Text>
+      <Text variant="caption" style={styles.label}>
+        {label}
+      </Text>
       <Text variant="strong" style={styles.figure}>
         {text}
       </Text>
@@ -20,5 +22,6 @@ export function FigureLines({ figures }: { figures: readonly Figure[] }): ReactN
 
 const styles = StyleSheet.create({
   line: { columnGap: SPACE.sm },
-  figure: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  label: { flexGrow: 1, flexBasis: '50%' },
+  figure: { marginLeft: 'auto', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -32,7 +32,7 @@ export function StickList({ group, namesRoutes }: { group: BillGroup; namesRoute
             <StickDrawing stick={stick} stockIn={plan.stockIn} material={type.material} />
             <FigureLines
               figures={stick.pieces.map(({ route, tag, cutIn }) => ({
-                label: namesRoutes ? `${route.name}, cut ${tag}` : `Cut ${tag}`,
+                label: namesRoutes ? `Cut ${tag} · ${route.name}` : `Cut ${tag}`,
                 text: cutText(cutIn, unit, isEstimate),
               }))}
             />
