@@ -21,7 +21,7 @@ test.beforeEach(async ({ page }) => {
 test('7. triangulation from (0, 0) and (100, 0), at 60 and 80 on the +Y side, gives (36, 48, z)', async ({ page }) => {
   await startTriangulation(page, group(page, 'Start'), [0, 0, 0], [100, 0, 0]);
   await fillFields(page, { 'Tape from A': 60, 'Tape from B': 80, 'Z height': 30 });
-  await press(page, 'Next');
+  await press(page, 'Continue');
   await choose(dialog(page), /Which side/, /^\+Y/);
   await expectPoint(group(page, 'Result'), ['36"', '48"', '30"']);
   await save(page);

@@ -38,7 +38,7 @@ export async function startTriangulation(page, scope, a, b) {
   await choose(dialog(page), 'Mode', 'Triangulation');
   await fillPoint(dialog(page), a, 'A');
   await fillPoint(dialog(page), b, 'B');
-  await press(page, 'Next');
+  await press(page, 'Continue');
 }
 
 /** From now on, sends the page the events of a phone held so. Angles are in degrees, and the rate in degrees a second. */

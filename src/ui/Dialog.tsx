@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
+import { Layer } from './Layer';
 import { Row } from './layout';
 import { Text } from './Text';
 import { RADIUS, SPACE, themedStyles } from './theme';
@@ -22,7 +23,7 @@ interface Props {
 export function Dialog({ title, message, children, confirm, closeLabel = 'Cancel', onClose }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Layer transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <SafeAreaView style={styles.center}>
           <View style={styles.dialog}>
@@ -48,7 +49,7 @@ export function Dialog({ title, message, children, confirm, closeLabel = 'Cancel
           </View>
         </SafeAreaView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

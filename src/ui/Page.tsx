@@ -49,7 +49,7 @@ export function Page(props: PageProps): ReactNode {
           ) : (
             <ScrollView
               ref={scroller}
-              {...keypad.scrollProps}
+              onLayout={keypad.revealField}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[measure, styles.content]}
             >

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { IconButton } from './Button';
+import { Layer } from './Layer';
 import { DiscardDialog, LeaveGuard } from './LeaveGuard';
 import { Page, type PageProps } from './Page';
 
@@ -18,13 +18,13 @@ export function Sheet({ hasUnsavedInput = false, onClose, ...page }: Props): Rea
   const [isAsking, setAsking] = useState(false);
   const close = (): void => (hasUnsavedInput ? setAsking(true) : onClose());
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={page.title} onRequestClose={close}>
+    <Layer aria-label={page.title} onRequestClose={close}>
       {/* On Android a modal is outside the app's own gesture root. */}
       <GestureHandlerRootView>
         <Page {...page} leading={<IconButton label="Close" icon={X} onPress={close} />} />
       </GestureHandlerRootView>
       {isAsking && <DiscardDialog onDiscard={onClose} onKeep={() => setAsking(false)} />}
       <LeaveGuard hasUnsavedInput={hasUnsavedInput} />
-    </Modal>
+    </Layer>
   );
 }

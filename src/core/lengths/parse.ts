@@ -40,8 +40,8 @@ function readSize(text: string, unit: LengthUnit): number {
   const metric = /^(.+?) ?(mm|cm|m)\.?$/.exec(text);
   if (metric) return (readDecimal(metric[1]) * MM_PER_UNIT[metric[2]]) / MM_PER_INCH;
   if (text.endsWith("'")) return readAmount(text.slice(0, -1)) * INCHES_PER_FOOT;
-  const both = /^(\d+)'(?:, | ?- ?| )?(.+?)"?$/.exec(text);
-  if (both) return Number(both[1]) * INCHES_PER_FOOT + (/^\d/.test(both[2]) ? readAmount(both[2]) : NaN);
+  const both = /^(\d+)'(?:, | ?- ?| )?(\d.*?)"?$/.exec(text);
+  if (both) return Number(both[1]) * INCHES_PER_FOOT + readAmount(both[2]);
   if (text.endsWith('"')) return readAmount(text.slice(0, -1));
   return unit === 'MILLIMETERS' ? readDecimal(text) / MM_PER_INCH : readAmount(text);
 }

@@ -1,6 +1,6 @@
 import type { Face } from '../geometry/face';
-import { AXIS_NAMES, vectorFrom, type AxisName, type Vec3 } from '../geometry/vector';
-import type { Obstacle, Room } from '../model/site';
+import { AXES, AXIS_NAMES, EPSILON, vectorFrom, type Axis, type AxisName, type Vec3 } from '../geometry/vector';
+import type { Obstacle, Room, RoomSide } from '../model/site';
 
 export type Sign = 1 | -1;
 type Signs = readonly [x: Sign, y: Sign, z: Sign];
@@ -25,7 +25,7 @@ export function faceAlong(axis: AxisName, sign: Sign): Face {
 /** A room has a corner wherever two walls meet its floor or its ceiling. */
 export function roomCorners(room: Room): Corner[] {
   return BOX_ENDS.flatMap((ends) => {
-    const point = vectorFrom((axis) => room[`${ends[axis] < 0 ? 'min' : 'max'}${AXIS_NAMES[axis]}`] ?? NaN);
+    const point = vectorFrom((axis) => room[sideAt(axis, ends[axis])] ?? NaN);
     const inward = vectorFrom((axis) => -ends[axis]) as Signs;
     return point.some(Number.isNaN) ? [] : [{ name: cornerName(ends), point, ends, directions: inward }];
   });
@@ -38,6 +38,19 @@ export function obstacleCorners({ box }: Obstacle): Corner[] {
     ends,
     directions: [ends[0], ends[1], 1],
   }));
+}
+
+/** A side of the room that the point lies beyond, which is the usual sign of a tape read the wrong way. */
+export function sideCrossed(room: Room, point: Vec3): RoomSide | null {
+  for (const axis of AXES) {
+    const end = SIGNS.find((sign) => sign * (point[axis] - (room[sideAt(axis, sign)] ?? point[axis])) > EPSILON);
+    if (end) return sideAt(axis, end);
+  }
+  return null;
+}
+
+function sideAt(axis: Axis, end: Sign): RoomSide {
+  return `${end < 0 ? 'min' : 'max'}${AXIS_NAMES[axis]}`;
 }
 
 function cornerName([x, y, z]: Signs): string {

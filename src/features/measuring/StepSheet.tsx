@@ -18,7 +18,8 @@ export interface Step {
   content: ReactNode;
   /** Why the step would not go on. It stands by the button, where no scrolling can hide it. */
   problem?: string | null;
-  next?: Action;
+  /** Without `onPress`, the button is disabled. */
+  next?: Omit<Action, 'onPress'> & Partial<Action>;
 }
 
 interface Props {
@@ -51,7 +52,7 @@ export function StepSheet({ subject, step, onBack, ...sheet }: Props): ReactNode
         </View>
       ) : null}
       <Button grow={!next} label="Back" icon={ArrowLeft} onPress={onBack ?? leave} />
-      {next && <Button grow variant="primary" {...next} />}
+      {next && <Button grow variant="primary" {...next} disabled={!next.onPress} onPress={() => next.onPress?.()} />}
     </>
   );
   return (

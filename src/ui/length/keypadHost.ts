@@ -1,9 +1,10 @@
-import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import { BackHandler, Platform, type ScrollView, type ScrollViewProps, type TextInput } from 'react-native';
+import { useCallback, useEffect, useMemo, useState, type RefObject } from 'react';
+import { BackHandler, Platform, type ScrollView, type TextInput } from 'react-native';
 
 import type { LengthKey } from '@/core/lengths/keys';
 
 import { requiredContext } from '../requiredContext';
+import { scrollIntoView } from '../scrollIntoView';
 
 /** Room for a field's label above it, and for the start of a message below. */
 const REVEAL_MARGIN = 36;
@@ -39,13 +40,13 @@ export function usesKeypad(): boolean {
 interface PageKeypad {
   host: KeypadHost;
   target: KeypadTarget | null;
-  scrollProps: ScrollViewProps;
+  /** Call it when the scrolling area changes size. */
+  revealField: () => void;
 }
 
 /** Links a page's length fields to each other and to its keypad, and keeps the one in use clear of the keys. */
 export function usePageKeypad(scroller: RefObject<ScrollView | null>): PageKeypad {
   const [target, setTarget] = useState<KeypadTarget | null>(null);
-  const scrollY = useRef(0);
   const input = target?.input;
 
   const host = useMemo((): KeypadHost => {
@@ -68,31 +69,20 @@ export function usePageKeypad(scroller: RefObject<ScrollView | null>): PageKeypa
     };
   }, []);
 
+  const revealField = useCallback(() => {
+    if (input && scroller.current) scrollIntoView(input, scroller.current, REVEAL_MARGIN);
+  }, [input, scroller]);
+
+  useEffect(revealField, [revealField]);
+
   useEffect(() => {
-    if (!input) return;
-    reveal(input, scroller.current, scrollY);
-    if (Platform.OS !== 'android') return;
+    if (!input || Platform.OS !== 'android') return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       input.blur();
       return true;
     });
     return () => back.remove();
-  }, [input, scroller]);
+  }, [input]);
 
-  const scrollProps: ScrollViewProps = {
-    scrollEventThrottle: 16,
-    onScroll: ({ nativeEvent }) => (scrollY.current = nativeEvent.contentOffset.y),
-    onLayout: () => input && reveal(input, scroller.current, scrollY),
-  };
-  return { host, target, scrollProps };
-}
-
-function reveal(input: TextInput, scroller: ScrollView | null, scrollY: RefObject<number>): void {
-  scroller?.getNativeScrollRef()?.measureInWindow((_x, viewTop, _width, viewHeight) => {
-    input.measureInWindow((_x, top, _width, height) => {
-      const above = Math.min(0, top - REVEAL_MARGIN - viewTop);
-      const below = Math.max(0, top + height + REVEAL_MARGIN - viewTop - viewHeight);
-      if (above + below !== 0) scroller.scrollTo({ y: Math.max(0, scrollY.current + above + below), animated: false });
-    });
-  });
+  return { host, target, revealField };
 }

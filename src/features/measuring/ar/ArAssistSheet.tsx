@@ -1,6 +1,8 @@
-import { useMachine } from '@xstate/react';
+import { useActorRef, useSelector } from '@xstate/react';
+import { dequal } from 'dequal';
 import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import type { SnapshotFrom } from 'xstate';
 
 import type { PointSource } from '@/core/model/primitives';
 import { useDevices } from '@/features/shell/services';
@@ -19,11 +21,17 @@ interface Props extends MeasureRequest {
   onSwitch: (method: PointSource) => void;
 }
 
+/** Samples come up to 60 times a second, and only the steadiness indicator follows them. */
+function isSameStep(a: SnapshotFrom<typeof arMachine>, b: SnapshotFrom<typeof arMachine>): boolean {
+  return dequal(a.value, b.value) && a.context.refusal === b.context.refusal;
+}
+
 export function ArAssistSheet({ onSwitch, ...request }: Props): ReactNode {
   const { sights } = useDevices();
   const { unit, draft, format } = useLengths();
-  const [state, send] = useMachine(arMachine, { input: sights[0] });
-  const { context } = state;
+  const actor = useActorRef(arMachine, { input: sights[0] });
+  const state = useSelector(actor, (snapshot) => snapshot, isSameStep);
+  const [{ context }, { send }] = [state, actor];
   const lensForm = useSchemaForm(LensSchema, { lens: pointDraft(null, unit) });
   const distanceForm = useSchemaForm(DistanceSchema, { distanceIn: draft(null) });
 
@@ -33,7 +41,7 @@ export function ArAssistSheet({ onSwitch, ...request }: Props): ReactNode {
   }, [send]);
 
   function currentStep(): Step {
-    const assist: Assist = { request, context, send };
+    const assist: Assist = { request, context, actor };
     if (state.matches('lens')) return lensStep(assist, lensForm);
     if (state.matches('live')) return liveStep(assist);
     if (state.matches('distance')) return distanceStep(assist, distanceForm);

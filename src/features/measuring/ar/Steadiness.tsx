@@ -1,3 +1,4 @@
+import { useSelector } from '@xstate/react';
 import type { ReactNode } from 'react';
 
 import type { Vec3 } from '@/core/geometry/vector';
@@ -8,13 +9,10 @@ import { Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 
-import type { ArContext } from './arMachine';
+import type { ArActor } from './arMachine';
 
-export function Steadiness({
-  latest,
-  stillRun,
-  sighting,
-}: Pick<ArContext, 'latest' | 'stillRun' | 'sighting'>): ReactNode {
+export function Steadiness({ actor }: { actor: ArActor }): ReactNode {
+  const { latest, stillRun, sighting } = useSelector(actor, ({ context }) => context);
   const steadiness = steadinessOf(stillRun);
   const isSteady = steadiness === 1;
   return (

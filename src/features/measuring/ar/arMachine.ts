@@ -1,4 +1,4 @@
-import { assign, fromCallback, fromPromise, setup } from 'xstate';
+import { assign, fromCallback, fromPromise, setup, type ActorRefFrom } from 'xstate';
 
 import { ORIGIN, type Vec3 } from '@/core/geometry/vector';
 import { aimOf, canSightAlong, type Aim } from '@/core/measuring/aim';
@@ -29,7 +29,7 @@ export interface ArContext {
   distanceIn: number;
 }
 
-export type ArEvent =
+type ArEvent =
   | { type: 'SIGHT_CHOSEN'; sight: Sight }
   | { type: 'LENS_ENTERED'; lens: Vec3 }
   | { type: 'SAMPLE'; sample: MotionSample }
@@ -156,3 +156,5 @@ export const arMachine = setup({
     result: { on: { BACK: 'distance' } },
   },
 });
+
+export type ArActor = ActorRefFrom<typeof arMachine>;

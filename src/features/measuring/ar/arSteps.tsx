@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { pointAlong } from '@/core/geometry/vector';
 import { DEGREE, likelyErrorIn } from '@/core/measuring/aim';
 import { lengthSchema } from '@/ui/length/draft';
+import { usesKeypad } from '@/ui/length/keypadHost';
 import { LengthField } from '@/ui/length/LengthField';
 import { pointSchema } from '@/ui/length/pointDraft';
 import { PointFields } from '@/ui/length/PointFields';
@@ -14,7 +15,7 @@ import { Instruction } from '../Instruction';
 import { MAX_DISTANCE_IN, type FormOf, type MeasureRequest } from '../request';
 import { resultStep } from '../resultStep';
 import type { Step } from '../StepSheet';
-import type { ArContext, ArEvent, Refusal } from './arMachine';
+import type { ArActor, ArContext, Refusal } from './arMachine';
 import { StanceSketch } from './StanceSketch';
 import { Steadiness } from './Steadiness';
 import { Viewfinder } from './Viewfinder';
@@ -32,11 +33,11 @@ const REFUSALS: Record<Refusal, string> = {
 export interface Assist {
   request: MeasureRequest;
   context: ArContext;
-  send: (event: ArEvent) => void;
+  actor: ArActor;
 }
 
-export function lensStep({ request, send }: Assist, { control, handleSubmit }: FormOf<typeof LensSchema>): Step {
-  const next = handleSubmit(({ lens }) => send({ type: 'LENS_ENTERED', lens }));
+export function lensStep({ request, actor }: Assist, { control, handleSubmit }: FormOf<typeof LensSchema>): Step {
+  const next = handleSubmit(({ lens }) => actor.send({ type: 'LENS_ENTERED', lens }));
   return {
     place: [1, 5],
     picture: <StanceSketch subject={request.subject} measuring="lens" />,
@@ -46,22 +47,22 @@ export function lensStep({ request, send }: Assist, { control, handleSubmit }: F
           title="Where is the phone’s lens?"
           detail="Stand at a known spot, and brace the phone on something solid. Z is the lens’s height, not the floor’s."
         />
-        <PointFields control={control} name="lens" label="Lens" onSubmit={next} />
+        <PointFields control={control} name="lens" label="Lens" autoFocus={!usesKeypad()} onSubmit={next} />
       </>
     ),
-    next: { label: 'Next', onPress: next },
+    next: { label: 'Continue', onPress: next },
   };
 }
 
-export function liveStep({ request: { subject }, context, send }: Assist): Step {
-  const { sight, sighting, latest, stillRun, refusal } = context;
+export function liveStep({ request: { subject }, context, actor }: Assist): Step {
+  const { sight, sighting, refusal } = context;
   return {
     place: [sighting ? 3 : 2, 5],
-    picture: <Viewfinder camera={sight.camera} onFailure={() => send({ type: 'CAMERA_FAILED' })} />,
+    picture: <Viewfinder camera={sight.camera} onFailure={() => actor.send({ type: 'CAMERA_FAILED' })} />,
     pictureHeight: 240,
     content: (
       <>
-        <Steadiness latest={latest} stillRun={stillRun} sighting={sighting} />
+        <Steadiness actor={actor} />
         {sighting ? (
           <Instruction
             title={`Aim the crosshair at ${subject}`}
@@ -77,12 +78,16 @@ export function liveStep({ request: { subject }, context, send }: Assist): Step 
       </>
     ),
     problem: refusal && REFUSALS[refusal],
-    next: { label: sighting ? 'Take reading' : 'Set +Y', icon: Crosshair, onPress: () => send({ type: 'CAPTURE' }) },
+    next: {
+      label: sighting ? 'Take reading' : 'Set +Y',
+      icon: Crosshair,
+      onPress: () => actor.send({ type: 'CAPTURE' }),
+    },
   };
 }
 
-export function distanceStep({ request: { subject }, send }: Assist, form: FormOf<typeof DistanceSchema>): Step {
-  const next = form.handleSubmit(({ distanceIn }) => send({ type: 'DISTANCE_ENTERED', distanceIn }));
+export function distanceStep({ request: { subject }, actor }: Assist, form: FormOf<typeof DistanceSchema>): Step {
+  const next = form.handleSubmit(({ distanceIn }) => actor.send({ type: 'DISTANCE_ENTERED', distanceIn }));
   return {
     place: [4, 5],
     picture: <StanceSketch subject={subject} measuring="distance" />,
@@ -92,7 +97,7 @@ export function distanceStep({ request: { subject }, send }: Assist, form: FormO
         <LengthField control={form.control} name="distanceIn" label="Distance" autoFocus onSubmit={next} />
       </>
     ),
-    next: { label: 'Next', onPress: next },
+    next: { label: 'Continue', onPress: next },
   };
 }
 

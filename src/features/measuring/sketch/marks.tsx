@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Circle, Path, Text } from 'react-native-svg';
 
+import { projectPoint, type Projection } from '@/core/drawing/projection';
+import type { Segment } from '@/core/geometry/segment';
 import { FONTS, useColors } from '@/ui/theme';
 
 export type Spot = readonly [x: number, y: number, ...rest: number[]];
@@ -9,6 +11,10 @@ const ARROW_HEAD = 8;
 
 export function lineThrough(...spots: Spot[]): string {
   return `M${spots.map(([x, y]) => `${x} ${y}`).join('L')}`;
+}
+
+export function outlineOf(edges: Segment[], view: Projection): string {
+  return edges.map(([from, to]) => lineThrough(projectPoint(view, from), projectPoint(view, to))).join('');
 }
 
 /** The spot `length` beyond `to`, on the line from `from`. */

@@ -2,21 +2,23 @@ import type { ReactNode } from 'react';
 import { Circle, Path, Svg } from 'react-native-svg';
 
 import { projectionOf, projectPoint, QUICK_VIEWS } from '@/core/drawing/projection';
+import { boxEdges } from '@/core/geometry/box';
+import type { Segment } from '@/core/geometry/segment';
 import { isSamePoint, ORIGIN, type Vec3 } from '@/core/geometry/vector';
 import { useColors } from '@/ui/theme';
 
-import { Guide, lineThrough } from '../sketch/marks';
-import { edgesBetween } from './boxEdges';
+import { Guide, outlineOf } from '../sketch/marks';
 
 const SIZE = { width: 44, height: 44 };
 const VIEW = projectionOf({ ...QUICK_VIEWS.Corner, target: ORIGIN, scale: 11 }, SIZE);
 const FARTHEST: Vec3 = [-1, 1, -1];
 
-const [SEEN_EDGES, HIDDEN_EDGES] = [false, true].map((isHidden) =>
-  edgesBetween([-1, -1, -1], [1, 1, 1])
-    .filter((edge) => edge.some((end) => isSamePoint(end, FARTHEST)) === isHidden)
-    .map((edge) => lineThrough(...edge.map((end) => projectPoint(VIEW, end))))
-    .join(''),
+const EDGES = boxEdges({ min: [-1, -1, -1], max: [1, 1, 1] });
+const isHidden = ([from, to]: Segment): boolean => isSamePoint(from, FARTHEST) || isSamePoint(to, FARTHEST);
+const HIDDEN_EDGES = outlineOf(EDGES.filter(isHidden), VIEW);
+const SEEN_EDGES = outlineOf(
+  EDGES.filter((edge) => !isHidden(edge)),
+  VIEW,
 );
 
 /** A box as the site's picture shows it, with one corner marked. */

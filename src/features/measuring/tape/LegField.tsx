@@ -34,6 +34,7 @@ export function LegField({ form: { control }, axis, onSubmit }: Props): ReactNod
       />
       <Choice
         label={`${axis} direction`}
+        columns={2}
         options={SIGNS}
         labelOf={(sign) => `${faceLabel(faceAlong(axis, sign))} ${FACE_WORDS[faceAlong(axis, sign)]}`}
         value={field.value}

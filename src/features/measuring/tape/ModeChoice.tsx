@@ -6,8 +6,8 @@ import { TAPE_MODES, type TapeMode } from './tapeMachine';
 import type { Wizard } from './wizard';
 
 const HINTS: Record<TapeMode, string> = {
-  Corner: 'Three distances from one known corner, square to the room.',
-  Triangulation: 'Two tapes from two known points, where you can’t measure square.',
+  Corner: 'Three distances from a corner, square to the room.',
+  Triangulation: 'Two tapes from two known points, at any angle.',
 };
 
 export function ModeChoice({ mode, send }: { mode: TapeMode; send: Wizard['send'] }): ReactNode {
@@ -15,6 +15,7 @@ export function ModeChoice({ mode, send }: { mode: TapeMode; send: Wizard['send'
     <Choice
       label="Mode"
       hint={HINTS[mode]}
+      columns={2}
       options={TAPE_MODES}
       labelOf={(option) => option}
       value={mode}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { projectionOf, projectPoint, QUICK_VIEWS } from '@/core/drawing/projection';
+import { boxAround, boxEdges } from '@/core/geometry/box';
 import { AXES, AXIS_NAMES, ORIGIN, scale, vectorFrom, type Vec3 } from '@/core/geometry/vector';
 import { faceAlong } from '@/core/measuring/corners';
 import { FACE_WORDS } from '@/core/model/labels';
@@ -9,13 +10,12 @@ import { inchesOf } from '@/ui/length/draft';
 import { useLengths } from '@/ui/length/useLengths';
 import { useColors } from '@/ui/theme';
 
-import { Arrow, beyond, Dot, Guide, Label, lineThrough, midway, Target, type Spot } from '../sketch/marks';
+import { Arrow, beyond, Dot, Guide, Label, midway, outlineOf, Target, type Spot } from '../sketch/marks';
 import { Sketch, SKETCH_SIZE } from '../sketch/Sketch';
-import { edgesBetween } from './boxEdges';
 import type { TapeForms } from './tapeForms';
 
 /** Not to scale, so that a short leg stays as clear as a long one. */
-const LEG_LENGTHS: Vec3 = [96, 84, 70];
+const LEG_LENGTHS: Vec3 = [80, 84, 62];
 
 /** The way from the corner to the point, one axis at a time. */
 export function OffsetsSketch({ form, subject }: { form: TapeForms['offsets']; subject: string }): ReactNode {
@@ -23,7 +23,10 @@ export function OffsetsSketch({ form, subject }: { form: TapeForms['offsets']; s
   const { format } = useLengths();
   const drafts = useWatch({ control: form.control, name: AXIS_NAMES });
   const end = vectorFrom((axis) => drafts[axis].sign * LEG_LENGTHS[axis]);
-  const view = projectionOf({ ...QUICK_VIEWS.Corner, target: scale(end, 0.5), scale: 1 }, SKETCH_SIZE);
+  const [eastward, northward, upward] = drafts.map(({ sign }) => sign);
+  // Seen from the southeast or the southwest, whichever keeps the legs from folding back over each other.
+  const yaw = QUICK_VIEWS.Corner.yaw * eastward * northward;
+  const view = projectionOf({ ...QUICK_VIEWS.Corner, yaw, target: scale(end, 0.5), scale: 1 }, SKETCH_SIZE);
   const spotOf = (point: Vec3): Spot => projectPoint(view, point);
   const stops = [0, 1, 2, 3].map((legsDone) => spotOf(vectorFrom((axis) => (axis < legsDone ? end[axis] : 0))));
 
@@ -34,21 +37,16 @@ export function OffsetsSketch({ form, subject }: { form: TapeForms['offsets']; s
     const text = inches === null ? `${name} ${way}` : `${name} ${format(inches)} ${way}`;
     return { text, color: colors.axis[name], from: stops[axis], to: stops[axis + 1] };
   });
-  const [eastward, northward, upward] = drafts.map(({ sign }) => sign);
-  // North runs to the right. The X and Y labels stand on the outside of their turn, and Z's on the same side as Y's.
+  // Each label goes on the side of its leg that the other two legs leave free.
   const nudges: Spot[] = [
-    [-6 * northward, 14 * northward],
-    [6 * eastward, 14 * eastward],
+    [-6 * eastward, 14 * northward],
+    [6 * eastward * northward * upward, 14 * upward],
     [10 * eastward, 0],
   ];
 
   return (
     <Sketch label={`From the corner to ${subject}: ${legs.map(({ text }) => text).join(', ')}`}>
-      <Guide
-        d={edgesBetween(ORIGIN, end)
-          .map((edge) => lineThrough(...edge.map(spotOf)))
-          .join('')}
-      />
+      <Guide d={outlineOf(boxEdges(boxAround([ORIGIN, end])), view)} />
       {legs.map(({ from, to, color }, axis) => (
         <Arrow key={axis} from={from} to={beyond(from, to, axis === 2 ? -10 : -1)} color={color} width={3} />
       ))}

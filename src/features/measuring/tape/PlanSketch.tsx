@@ -10,9 +10,9 @@ import { Arrow, beyond, Dot, Guide, Label, lineThrough, midway, Tape, Target, ty
 import { Sketch, SKETCH_SIZE } from '../sketch/Sketch';
 
 /** Taller, to hold a point on each side of the line. */
-export const PLAN_SIZE: Viewport = { ...SKETCH_SIZE, height: 230 };
+export const PLAN_SIZE: Viewport = { ...SKETCH_SIZE, height: 204 };
 
-const MARGIN = 34;
+const MARGIN = 32;
 const EXAMPLE_BASELINE: Baseline = { a: ORIGIN, b: [100, 0, 0] };
 
 interface Props {

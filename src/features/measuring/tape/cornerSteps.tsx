@@ -48,7 +48,7 @@ export function cornerStep({ request: { project }, context, send, forms }: Wizar
         </Reference>
       </>
     ),
-    next: { label: 'Next', onPress: next },
+    next: { label: 'Continue', onPress: next },
   };
 }
 
@@ -57,15 +57,8 @@ export function offsetsStep({ request: { subject }, send, forms }: Wizard): Step
   return {
     place: [2, 3],
     picture: <OffsetsSketch form={forms.offsets} subject={subject} />,
-    content: (
-      <>
-        <Instruction title={`From the corner to ${subject}`} />
-        {AXIS_NAMES.map((axis) => (
-          <LegField key={axis} form={forms.offsets} axis={axis} onSubmit={next} />
-        ))}
-      </>
-    ),
-    next: { label: 'Next', onPress: next },
+    content: AXIS_NAMES.map((axis) => <LegField key={axis} form={forms.offsets} axis={axis} onSubmit={next} />),
+    next: { label: 'Continue', onPress: next },
   };
 }
 

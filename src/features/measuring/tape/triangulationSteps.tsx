@@ -3,6 +3,9 @@ import { Watch } from 'react-hook-form';
 import { TAPE_ERROR_IN, THIN_SHIFT_IN, triangulate } from '@/core/measuring/triangulation';
 import { FACE_WORDS, faceLabel } from '@/core/model/labels';
 import { Choice } from '@/ui/Choice';
+import { FieldNote } from '@/ui/Field';
+import { Column } from '@/ui/layout';
+import { usesKeypad } from '@/ui/length/keypadHost';
 import { LengthField } from '@/ui/length/LengthField';
 import { LengthRow } from '@/ui/length/LengthRow';
 import { pointDraft, pointOf } from '@/ui/length/pointDraft';
@@ -50,7 +53,7 @@ export function baselineStep({ request: { project, subject }, context, send, for
       </>
     ),
     problem: context.problem,
-    next: { label: 'Next', onPress: next },
+    next: { label: 'Continue', onPress: next },
   };
 }
 
@@ -63,15 +66,19 @@ export function tapesStep({ request: { subject }, context, send, forms }: Wizard
     content: (
       <>
         <PullChoice form={forms.tapes} />
-        <LengthRow>
-          <LengthField control={control} name="fromA" label="Tape from A" />
-          <LengthField control={control} name="fromB" label="Tape from B" />
-          <LengthField control={control} name="z" axis="Z" label="height" spokenLabel="Z height" onSubmit={next} />
-        </LengthRow>
+        <Column gap="xs">
+          <LengthRow>
+            {/* The keypad waits to be asked for, as it would push the question above out of sight. */}
+            <LengthField control={control} name="fromA" label="Tape from A" autoFocus={!usesKeypad()} />
+            <LengthField control={control} name="fromB" label="Tape from B" />
+            <LengthField control={control} name="z" axis="Z" label="height" spokenLabel="Z height" onSubmit={next} />
+          </LengthRow>
+          <FieldNote hint={`Z is ${subject}’s height above the project’s origin.`} />
+        </Column>
       </>
     ),
     problem: context.problem,
-    next: { label: 'Next', onPress: next },
+    next: { label: 'Continue', onPress: next },
   };
 }
 
@@ -106,6 +113,7 @@ export function sideStep({ request, context: { baseline, tapes, side }, send, fo
         {warning}
       </>
     ),
+    next: { label: 'Save' },
   };
   return {
     ...(chosen ? resultStep(request, chosen.point, question, warning) : unanswered),
