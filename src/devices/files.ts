@@ -18,6 +18,6 @@ export const files: Files = {
     const { assets } = await getDocumentAsync();
     if (!assets) return null;
     const file = new File(assets[0].uri);
-    return { name: assets[0].name, sizeBytes: file.size, readText: () => file.text() };
+    return { sizeBytes: file.size, readText: () => file.text() };
   },
 };

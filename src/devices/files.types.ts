@@ -12,7 +12,6 @@ export interface FileName {
 }
 
 export interface PickedFile {
-  name: string;
   sizeBytes: number;
   readText(): Promise<string>;
 }

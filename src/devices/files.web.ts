@@ -15,6 +15,6 @@ export const files: Files = {
 
   async pick() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    return file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null;
+    return file ? { sizeBytes: file.size, readText: () => file.text() } : null;
   },
 };

@@ -78,7 +78,7 @@ function materialTables({ groups, shoppingCost, cost, currency }: Bill, withCost
   const costLines = groups.flatMap((group) => group.costLines);
   return [
     [['Material list'], ...pricedRows(shoppingLines, shoppingCost, currency)],
-    [['Cost, on pipe used'], ...pricedRows(costLines, cost, currency)],
+    [['Cost'], ...pricedRows(costLines, cost, currency)],
   ];
 }
 

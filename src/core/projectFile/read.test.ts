@@ -53,6 +53,7 @@ describe('a file of format 1', () => {
     ['a byte-order mark', `\ufeff${FORMAT_1}`],
     ['indents and CRLF', JSON.stringify(JSON.parse(FORMAT_1), null, '\t').replaceAll('\n', '\r\n')],
     ['its keys in another order', JSON.stringify(JSON.parse(FORMAT_1), reversed)],
+    ['a time zone', edited((project) => (project.updatedAt = project.updatedAt.replace('Z', '+00:00')))],
     ['a key of its own', edited((project) => (project.comment = 'Checked by Sam'))],
   ])('opens the same after an editor gives it %s', (_, text) => {
     expect(text.trimEnd()).not.toBe(JSON.stringify(JSON.parse(FORMAT_1)));

@@ -32,7 +32,7 @@ function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch (error) {
     const isOurs = text.includes(`"${FORMAT_NAME}"`);
-    throw new Error(isOurs ? `It is damaged or was cut short. ${messageOf(error)}.` : FOREIGN);
+    throw new Error(isOurs ? `It is damaged or was cut short. ${messageOf(error).replace(/\s+/g, ' ')}.` : FOREIGN);
   }
 }
 

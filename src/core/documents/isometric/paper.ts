@@ -60,9 +60,18 @@ export interface Placement {
   draw(): Markup;
 }
 
-export function leastBy<Item>(items: readonly Item[], costOf: (item: Item) => number): Item {
-  const costs = items.map(costOf);
-  return items[costs.indexOf(Math.min(...costs))];
+/** The first of the cheapest items. One whose cost cannot be under the best so far, by `floorOf`, is not costed. */
+export function leastBy<Item>(
+  items: readonly Item[],
+  costOf: (item: Item) => number,
+  floorOf: (item: Item) => number = () => 0,
+): Item {
+  let best = { item: items[0], cost: Infinity };
+  for (const item of items) {
+    const cost = floorOf(item) < best.cost ? costOf(item) : Infinity;
+    if (cost < best.cost) best = { item, cost };
+  }
+  return best.item;
 }
 
 function crowding({ line, radius, weight }: Footprint, taken: readonly Footprint[]): number {
@@ -76,6 +85,7 @@ export function drawBest(placements: readonly Placement[], taken: Footprint[]): 
   const best = leastBy(
     placements,
     ({ footprints, awkwardness }) => awkwardness + sumOf(footprints, (footprint) => crowding(footprint, taken)),
+    ({ awkwardness }) => awkwardness,
   );
   taken.push(...best.footprints);
   return best.draw();
