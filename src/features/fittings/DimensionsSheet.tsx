@@ -58,10 +58,13 @@ export function DimensionsSheet({ project, type, onSaved, onClose }: Props): Rea
     if (isChecked && Object.keys(lengthErrors).length === 0) scroller.current?.scrollToEnd();
   }
 
-  const save = handleSubmit((entered) => {
+  async function storeUnlessDoubted(entered: PipeDimensions): Promise<void> {
     const doubts = doubtsAbout(entered, catalogEntry(type).dimensions, unit);
-    return doubts.length > 0 ? setDoubted({ entered, doubts }) : store(entered);
-  }, showBox);
+    if (doubts.length > 0) setDoubted({ entered, doubts });
+    else await store(entered);
+  }
+
+  const save = (): Promise<void> => handleSubmit(storeUnlessDoubted, showBox)();
 
   const footer = (
     <Column fill gap="sm">

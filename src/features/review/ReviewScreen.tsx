@@ -6,6 +6,7 @@ import type { ScrollView } from 'react-native';
 import { pipeTypeLabel } from '@/core/model/labels';
 import { cutBlockerOf } from '@/core/project/standing';
 import { DISCLAIMER } from '@/core/takeoff/text';
+import { ExportButton } from '@/features/exports/ExportButton';
 import type { RouteProps } from '@/features/projects/withProject';
 import { RouteNotices } from '@/features/routes/RouteNotices';
 import { StatusBadge } from '@/features/routes/StatusBadge';
@@ -40,6 +41,7 @@ export function ReviewScreen({ project, route }: RouteProps): ReactNode {
       picture={<SitePreview project={project} routeId={route.id} selectedSegment={selected} onSelectSegment={select} />}
       footer={
         <>
+          <ExportButton project={project} route={route} />
           <Button grow variant="primary" icon={ListChecks} label="Cut checklist" onPress={openChecklist} />
         </>
       }

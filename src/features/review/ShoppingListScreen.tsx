@@ -4,6 +4,7 @@ import { pipeTypeLabel } from '@/core/model/labels';
 import { billOf } from '@/core/pricing/bill';
 import { costedRoutes, coverageText } from '@/core/pricing/cost';
 import { DISCLAIMER } from '@/core/takeoff/text';
+import { ExportButton } from '@/features/exports/ExportButton';
 import { TotalFigure } from '@/features/prices/TotalFigure';
 import type { ProjectProps } from '@/features/projects/withProject';
 import { projectPath } from '@/features/shell/paths';
@@ -33,7 +34,7 @@ export function ShoppingListScreen({ project }: ProjectProps): ReactNode {
     );
   }
   return (
-    <Screen {...page}>
+    <Screen {...page} footer={<ExportButton grow variant="primary" project={project} />}>
       <List>
         <TotalFigure
           label="Whole sticks, fittings and hangers"
