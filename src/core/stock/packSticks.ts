@@ -4,12 +4,12 @@ import { loadOf, totalSizeOf, type Demand, type Pattern } from './demand';
 import { fillSticks } from './fill';
 import { lowerBound } from './lowerBound';
 import { mixPatterns } from './patternMix';
-import { withOneStickFewer } from './squeeze';
+import { squeeze } from './squeeze';
 
-const STEPS_PER_PIECE = 40_000;
+const STEPS_PER_PIECE = 10_000;
 const MOST_STEPS = 2_000_000;
-const FILL_RETRIES = 30_000;
-const MOST_KINDS_FOR_LP = 30;
+const FILL_RETRIES = 60_000;
+const MOST_KINDS_FOR_LP = 45;
 
 export interface Stock {
   length: number;
@@ -42,7 +42,7 @@ export function packSticks<Piece>(
 }
 
 function fewestPatterns(demand: Demand, steps: number): Pattern[] {
-  let bound = lowerBound(demand);
+  let bound = Math.max(1, lowerBound(demand));
   let best = fillSticks(demand);
   const keepIfFewer = (sticks: Pattern[]): void => {
     if (sticks.length < best.length) best = sticks;
@@ -57,11 +57,5 @@ function fewestPatterns(demand: Demand, steps: number): Pattern[] {
     bound = Math.max(bound, mix.bound);
     keepIfFewer(mix.sticks);
   }
-  const budget = { steps };
-  while (best.length > bound) {
-    const fewer = withOneStickFewer(demand, best, budget);
-    if (!fewer) break;
-    best = fewer;
-  }
-  return best;
+  return best.length > bound ? squeeze(demand, best, bound, { steps }) : best;
 }

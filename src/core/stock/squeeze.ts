@@ -2,17 +2,26 @@ import { loadOf, type Budget, type Demand, type Pattern } from './demand';
 
 /** A stick with more pieces than this has enough single ones to trade. */
 const MOST_PIECES_TO_PAIR = 6;
+/** Each trade is the best with this many sticks, taken in turn, so that it costs the same in a job of any size. */
+const PARTNERS_PER_TRADE = 20;
 const WEIGHT_GROWTH = 2;
+/** What making a trade costs, in steps of weighing one. */
+const STEPS_PER_TRADE = 300;
+/** Lots closer in size than this differ only by rounding error. */
+const SAME_SIZE = 1e-9;
 
-interface Stick {
+interface Contents {
   pattern: Pattern;
-  /** Negative while it holds too much. */
+  /** Negative while the stick holds too much. */
   room: number;
-  /** What an inch too much costs here. It grows each time the stick passes its excess on, so none comes straight back. */
-  weight: number;
   /** What it can trade: no piece, each piece and each pair, as places in `pattern`. */
   lots: number[][];
   lotSizes: number[];
+}
+
+interface Stick extends Contents {
+  /** What an inch too much costs here. It grows when the stick has to force its excess on another, so none comes back. */
+  weight: number;
 }
 
 interface Trade {
@@ -23,38 +32,52 @@ interface Trade {
   price: number;
 }
 
-/** Deals the emptiest stick's pieces out to the others, then trades pieces until none holds too much. Null if that fails. */
-export function withOneStickFewer(demand: Demand, patterns: readonly Pattern[], budget: Budget): Pattern[] | null {
-  const [spare, ...sticks] = patterns
-    .map((pattern) => ({ weight: 1, ...holding(demand, pattern) }))
-    .sort((a, b) => b.room - a.room);
-  for (const kind of spare.pattern) {
-    const roomiest = sticks.reduce((best, stick) => (stick.room > best.room ? stick : best));
-    Object.assign(roomiest, holding(demand, [...roomiest.pattern, kind]));
+/** A local search that does away with one stick after another, down to `bound` or until the budget is spent. */
+export function squeeze(demand: Demand, patterns: Pattern[], bound: number, budget: Budget): Pattern[] {
+  const sticks = patterns.map((pattern) => ({ ...contentsOf(demand, pattern), weight: 1 }));
+  let best = patterns;
+  while (sticks.length > bound) {
+    const [spare] = sticks.sort((a, b) => b.room - a.room).splice(0, 1);
+    for (const [place, kind] of spare.pattern.entries()) {
+      const stick = sticks[place % sticks.length];
+      Object.assign(stick, contentsOf(demand, [...stick.pattern, kind]));
+    }
+    budget.steps -= 10 * sticks.length;
+    if (!tradeUntilAllFit(demand, sticks, budget)) break;
+    best = sticks.map(({ pattern }) => pattern);
   }
-
-  while (budget.steps > 0) {
-    const overfull = sticks.filter(({ room }) => room < 0);
-    if (overfull.length === 0) return sticks.map(({ pattern }) => pattern);
-    const stick = overfull.reduce((a, b) => (b.room * b.weight < a.room * a.weight ? b : a));
-    const trade = cheapestTrade(stick, sticks, budget);
-    if (!trade) return null;
-    const { partner, given, taken, price } = trade;
-    const patternAfter = (own: Stick, out: number[], other: Stick, into: number[]): Pattern => [
-      ...own.pattern.filter((_, place) => !out.includes(place)),
-      ...into.map((place) => other.pattern[place]),
-    ];
-    const [mine, theirs] = [patternAfter(stick, given, partner, taken), patternAfter(partner, taken, stick, given)];
-    Object.assign(stick, holding(demand, mine), {
-      weight: price >= stick.weight ? price * WEIGHT_GROWTH : stick.weight,
-    });
-    Object.assign(partner, holding(demand, theirs));
-    budget.steps -= 300;
-  }
-  return null;
+  return best.filter((pattern) => pattern.length > 0);
 }
 
-function holding(demand: Demand, pattern: Pattern): Omit<Stick, 'weight'> {
+function tradeUntilAllFit(demand: Demand, sticks: readonly Stick[], budget: Budget): boolean {
+  for (const stick of sticks) stick.weight = 1;
+  const ring = [...sticks, ...sticks];
+  const partnerCount = Math.min(PARTNERS_PER_TRADE, sticks.length);
+  let overfull = sticks.filter(isOverfull);
+  for (let from = 0; overfull.length > 0; from = (from + partnerCount) % sticks.length) {
+    const stick = overfull.reduce((a, b) => (b.room * b.weight < a.room * a.weight ? b : a));
+    const trade = budget.steps > 0 && bestTrade(stick, ring.slice(from, from + partnerCount), budget);
+    if (!trade) return false;
+    const { partner, given, taken, price } = trade;
+    const [mine, theirs] = [afterTrade(stick, given, partner, taken), afterTrade(partner, taken, stick, given)];
+    Object.assign(stick, contentsOf(demand, mine));
+    Object.assign(partner, contentsOf(demand, theirs));
+    if (price >= stick.weight) stick.weight = price * WEIGHT_GROWTH;
+    overfull = [...overfull.filter((other) => other !== partner), partner].filter(isOverfull);
+    budget.steps -= STEPS_PER_TRADE;
+  }
+  return true;
+}
+
+function isOverfull({ room }: Stick): boolean {
+  return room < 0;
+}
+
+function afterTrade(own: Stick, given: number[], other: Stick, taken: number[]): Pattern {
+  return own.pattern.filter((_, place) => !given.includes(place)).concat(taken.map((place) => other.pattern[place]));
+}
+
+function contentsOf(demand: Demand, pattern: Pattern): Contents {
   const lots: number[][] = [[]];
   const lotSizes = [0];
   pattern.forEach((kind, place) => {
@@ -68,13 +91,14 @@ function holding(demand: Demand, pattern: Pattern): Omit<Stick, 'weight'> {
   return { pattern, room: demand.capacity - loadOf(demand, pattern), lots, lotSizes };
 }
 
-function cheapestTrade(stick: Stick, sticks: readonly Stick[], budget: Budget): Trade | null {
+/** The trade that most lowers the weighted excess or, where none lowers it, the one with the lowest price. */
+function bestTrade(stick: Stick, partners: readonly Stick[], budget: Budget): Trade | null {
+  const { lotSizes: mine, weight: ownWeight } = stick;
   const excess = -stick.room;
-  const mine = stick.lotSizes;
   let best: Trade | null = null;
   let bestPrice = Infinity;
   let bestGain = 0;
-  for (const partner of sticks) {
+  for (const partner of partners) {
     if (partner === stick) continue;
     const { lotSizes: theirs, weight } = partner;
     const free = Math.max(0, partner.room);
@@ -82,10 +106,10 @@ function cheapestTrade(stick: Stick, sticks: readonly Stick[], budget: Budget): 
     for (let given = 1; given < mine.length; given++) {
       for (let taken = 0; taken < theirs.length; taken++) {
         const moved = mine[given] - theirs[taken];
-        if (moved < 1e-9) continue;
+        if (moved < SAME_SIZE) continue;
         const relief = moved < excess ? moved : excess;
         const harm = moved > free ? (moved - free) * weight : 0;
-        const gain = relief * stick.weight - harm;
+        const gain = relief * ownWeight - harm;
         if (gain > bestGain || (bestGain === 0 && harm < bestPrice * relief)) {
           bestGain = Math.max(0, gain);
           bestPrice = harm / relief;
