@@ -1,8 +1,7 @@
 import type { Project } from '../model/project';
 import type { Route } from '../model/route';
-import type { Scenery } from './frame/frame';
 import { pipeworkOf } from './model/pipework';
-import type { SiteModel, Subject } from './model/types';
+import type { Scenery, SiteModel, Subject } from './model/types';
 import type { Pixel } from './paths';
 import { blocksNear, segmentsNear } from './picking';
 import type { Projection } from './projection';

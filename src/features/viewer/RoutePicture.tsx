@@ -34,8 +34,9 @@ export function RoutePicture({ project, route }: RouteProps): ReactNode {
       hasShells: false,
       unit,
     };
-    const sheet = drawFrame(scenery, projectionOf(framing(model.framed, QUICK_VIEWS.Corner, viewport, 0), viewport));
-    const layers = layersOf(scenery, inks, colors).filter(([layer]) => sheet[layer]);
+    const projection = projectionOf(framing(model.framed, QUICK_VIEWS.Corner, viewport, 0), viewport);
+    const { sheet, slotsNeeded } = drawFrame(scenery, Infinity, projection);
+    const layers = layersOf(scenery, slotsNeeded, inks, colors).filter(([layer]) => sheet[layer]);
     return (
       <Paper viewport={viewport}>
         {layers.map(([layer, paint]) => (

@@ -17,7 +17,7 @@ export function openTarget(projectId: string, target: Target): void {
 
 export function SiteScreen({ project }: ProjectProps): ReactNode {
   const isBare = project.routes.length + project.obstacles.length === 0;
-  const hint = isBare ? 'Routes and obstacles will show here' : 'Tap a route or an obstacle to open it';
+  const hint = isBare ? 'Nothing here yet' : 'Tap anything to open it';
   return (
     <Screen isCanvas title="Site" subtitle={project.name} parent={projectPath(project.id)}>
       <Viewer

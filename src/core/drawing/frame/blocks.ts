@@ -14,41 +14,48 @@ import {
   type Corners,
   type SeenBox,
 } from './boxes';
+import { boxCoverage, stackDepths } from './depthOrder';
 import { pointBetween } from './pieces';
 import { isInView } from './plane';
 import { draw, type Sheet } from './sheet';
 import { discPath, seenRing } from './solids';
 import { hides } from './veil';
 
-// With more boxes than these in view, the finer touches only add clutter and time.
-const MOST_WITH_HIDDEN_EDGES = 40;
-const MOST_WITH_LIGHTING = 300;
+/** More boxes than this are a crowd. Ordering them and drawing their hidden edges would cost much and clear up little. */
+export const CROWD = 40;
+const MOST_SLOTS = 4;
+const MOST_WITH_LIGHTING = 120;
 
-function lightFaces(sheet: Sheet, corners: Corners, isSeam: boolean): void {
-  draw(sheet, 'litFaces', levelFacePath(corners, isSeam));
-  draw(sheet, 'shadedFaces', sideFacePath(corners, isSeam));
+export function blockSlotCount(blockCount: number): number {
+  return blockCount > CROWD ? 1 : Math.min(blockCount, MOST_SLOTS);
 }
 
-function drawWhole(sheet: Sheet, seen: SeenBox, tint: Tint, countInView: number): void {
+function lightFaces(sheet: Sheet, slot: number, corners: Corners, isSeam: boolean): void {
+  draw(sheet, `litFaces-${slot}`, levelFacePath(corners, isSeam));
+  draw(sheet, `shadedFaces-${slot}`, sideFacePath(corners, isSeam));
+}
+
+function drawWhole(sheet: Sheet, slot: number, seen: SeenBox, tint: Tint, countInView: number): void {
   const corners = cornersOf(seen);
   const rim = rimPath(corners);
-  draw(sheet, `faces-${tint}`, rim);
-  draw(sheet, `edges-${tint}`, rim + nearEdgesPath(corners));
-  if (countInView <= MOST_WITH_LIGHTING) lightFaces(sheet, corners, false);
-  if (countInView <= MOST_WITH_HIDDEN_EDGES) draw(sheet, 'hiddenEdges', farEdgesPath(corners, seen));
+  draw(sheet, `${tint}-faces-${slot}`, rim);
+  draw(sheet, `${tint}-edges-${slot}`, rim + nearEdgesPath(corners));
+  if (countInView <= MOST_WITH_LIGHTING) lightFaces(sheet, slot, corners, false);
+  if (countInView <= CROWD) draw(sheet, 'hiddenEdges', farEdgesPath(corners, seen));
 }
 
-function drawCarved(sheet: Sheet, carving: Carving, tint: Tint, projection: Projection): SeenBox[] {
+function drawCarved(sheet: Sheet, slot: number, carving: Carving, tint: Tint, projection: Projection): SeenBox[] {
   const pieces = carving.pieces.map((piece) => seenBox(projection, piece, 0));
   for (const corners of pieces.map(cornersOf)) {
-    draw(sheet, `faces-${tint}`, rimPath(corners));
-    lightFaces(sheet, corners, false);
+    draw(sheet, `${tint}-faces-${slot}`, rimPath(corners));
+    lightFaces(sheet, slot, corners, false);
   }
-  for (const seam of carving.seams) lightFaces(sheet, cornersOf(seenBox(projection, seam, 0)), true);
+  for (const seam of carving.seams) lightFaces(sheet, slot, cornersOf(seenBox(projection, seam, 0)), true);
   for (const edge of carving.edges) {
     const middle = pointBetween(edge[0], edge[1], 0.5);
     const isHidden = carving.pieces.some((piece) => hides(piece, middle, projection.toward));
-    draw(sheet, isHidden ? 'hiddenEdges' : `edges-${tint}`, linePath(edge.map((end) => projectPoint(projection, end))));
+    const path = linePath(edge.map((end) => projectPoint(projection, end)));
+    draw(sheet, isHidden ? 'hiddenEdges' : `${tint}-edges-${slot}`, path);
   }
   for (const bore of carving.bores)
     draw(sheet, 'bores', discPath(seenRing(projection, bore, bore.radius * projection.scale)));
@@ -60,15 +67,15 @@ export function drawBlocks(sheet: Sheet, blocks: readonly Block[], projection: P
   const inView = blocks
     .map((block) => ({ block, seen: seenBox(projection, block.box, 0) }))
     .filter(({ seen }) => isInView(seen.bounds, projection));
-  const solids: SeenBox[] = [];
-  for (const { block, seen } of inView) {
-    if (block.carving) solids.push(...drawCarved(sheet, block.carving, block.tint, projection));
-    else {
-      drawWhole(sheet, seen, block.tint, inView.length);
-      solids.push(seen);
-    }
-  }
-  return solids;
+  const lastSlot = blockSlotCount(blocks.length) - 1;
+  const depths =
+    lastSlot > 0 && stackDepths(inView, (a, b) => boxCoverage(a.block.box, b.block.box, projection.toward));
+  return inView.flatMap(({ block, seen }, index) => {
+    const slot = depths ? Math.min(depths[index], lastSlot) : 0;
+    if (block.carving) return drawCarved(sheet, slot, block.carving, block.tint, projection);
+    drawWhole(sheet, slot, seen, block.tint, inView.length);
+    return seen;
+  });
 }
 
 export function drawShells(sheet: Sheet, blocks: readonly Block[], shellIn: number, projection: Projection): void {
@@ -76,5 +83,5 @@ export function drawShells(sheet: Sheet, blocks: readonly Block[], shellIn: numb
     .map(({ box }) => seenBox(projection, box, shellIn))
     .filter(({ bounds }) => isInView(bounds, projection));
   for (const corners of shells.map(cornersOf))
-    draw(sheet, 'shells', rimPath(corners) + (shells.length <= MOST_WITH_HIDDEN_EDGES ? nearEdgesPath(corners) : ''));
+    draw(sheet, 'shells', rimPath(corners) + (shells.length <= CROWD ? nearEdgesPath(corners) : ''));
 }

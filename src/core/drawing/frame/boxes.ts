@@ -48,7 +48,7 @@ export function rimPath(at: Corners): string {
 }
 
 export function nearEdgesPath(at: Corners): string {
-  return 'M' + at[0] + at[6] + at[2] + 'M' + at[6] + at[4];
+  return 'M' + at[2] + at[6] + at[0] + 'M' + at[6] + at[4];
 }
 
 export function farEdgesPath(at: Corners, { far }: SeenBox): string {

@@ -1,8 +1,14 @@
 'worklet';
 
+import type { Box } from '../../geometry/box';
+import { ORIGIN, type Vec3 } from '../../geometry/vector';
 import type { ViewPoint } from '../projection';
 import { pointBetween, type Piece } from './pieces';
 import { clamp, pixelDistance, rectsOverlap, shareNearest } from './plane';
+import { hides } from './veil';
+
+/** Positive where the later covers the earlier, negative where it is covered, and zero where neither is. */
+type Coverage<Item> = (earlier: Item, later: Item) => number;
 
 /** The points of two center lines that come closest in the picture. */
 function closestPoints(a: Piece, b: Piece): [ViewPoint, ViewPoint] {
@@ -19,8 +25,7 @@ function closestPoints(a: Piece, b: Piece): [ViewPoint, ViewPoint] {
   return [pointBetween(aFrom, aTo, shareNearest(aFrom, aTo, onB)), onB];
 }
 
-/** Positive where the later piece covers the earlier, negative where it is covered, and zero where neither is. */
-function coverage(earlier: Piece, later: Piece): number {
+export function pieceCoverage(earlier: Piece, later: Piece): number {
   const { joint } = later;
   if (joint?.piece === earlier) {
     if (joint.lean === null) return 0;
@@ -34,24 +39,32 @@ function coverage(earlier: Piece, later: Piece): number {
   return touches && Math.abs(gain) > 1e-6 ? gain : 0;
 }
 
-/** For each piece, how deep a stack of others lies over it. Pieces of one depth never overlap, so they share a path. */
-export function stackDepths(pieces: readonly Piece[]): number[] {
-  const covers = pieces.map((): number[] => []);
-  for (let later = 1; later < pieces.length; later++) {
+export function boxCoverage(earlier: Box, later: Box, toward: Vec3): number {
+  const less = (a: Vec3, b: Vec3): Vec3 => [a[0] - b[0], a[1] - b[1], a[2] - b[2]];
+  // One hides some of the other if it would hide a point, once grown by the other's size.
+  const covers = (a: Box, b: Box): number =>
+    Number(hides({ min: less(a.min, b.max), max: less(a.max, b.min) }, ORIGIN, toward));
+  return covers(later, earlier) - covers(earlier, later);
+}
+
+/** For each item, how deep a stack of others lies over it. Items of one depth never overlap, so they share a path. */
+export function stackDepths<Item>(items: readonly Item[], coverage: Coverage<Item>): number[] {
+  const covers = items.map((): number[] => []);
+  for (let later = 1; later < items.length; later++) {
     for (let earlier = 0; earlier < later; earlier++) {
-      const order = coverage(pieces[earlier], pieces[later]);
+      const order = coverage(items[earlier], items[later]);
       if (order > 0) covers[earlier].push(later);
       else if (order < 0) covers[later].push(earlier);
     }
   }
 
-  const depths = pieces.map(() => -1);
+  const depths = items.map(() => -1);
   function depthOf(index: number): number {
     if (depths[index] >= 0) return depths[index];
-    // Pipes that clash can cover each other in a ring. Setting this first ends the walk there.
+    // Items can cover each other in a ring. Setting this first ends the walk there.
     depths[index] = 0;
     depths[index] = covers[index].reduce((deepest, cover) => Math.max(deepest, depthOf(cover) + 1), 0);
     return depths[index];
   }
-  return pieces.map((_, index) => depthOf(index));
+  return items.map((_, index) => depthOf(index));
 }

@@ -1,25 +1,16 @@
 'worklet';
 
-import type { Label, SiteModel } from '../model/types';
+import type { Vec3 } from '../../geometry/vector';
+import type { CenterLine, Label, SiteModel } from '../model/types';
 import { linePath, type Pixel } from '../paths';
-import { projectDirection, projectPoint, type Projection, type Viewport } from '../projection';
+import { projectPoint, type Projection, type Viewport } from '../projection';
+import { spotsFor, type Spot } from './labelSpots';
 import { arrowOf, compassRect } from './marks';
 import { pipeRadiusPx } from './pieces';
-import {
-  heading,
-  pixelBetween,
-  pixelDistance,
-  rectAround,
-  rectsOverlap,
-  spanInside,
-  stepFrom,
-  type Rect,
-} from './plane';
+import { heading, pixelBetween, rectAround, rectsOverlap, spanInside, stepFrom, type Rect } from './plane';
 
-const SHARES_ALONG = [0.5, 0.3, 0.7];
-const EIGHTH_TURNS = [0, 1, -1, 2, -2, 3, -3, 4];
-const GAPS_PX = [9, 28];
-const SMALLEST_EXTENT_PX = 8;
+/** Among more routes than this, there is no keeping off them all. */
+const MOST_AVOIDED_LINES = 8;
 
 export type LabelSizes = Readonly<Record<string, Viewport | undefined>>;
 
@@ -30,15 +21,9 @@ export interface LabelLayout {
   readonly leaders: string;
 }
 
-/** What labels keep off. */
-export interface KeepClear extends Pick<SiteModel, 'subjectLine' | 'ends'> {
-  /** Whatever stands over the picture. */
-  readonly overlays: readonly Rect[];
-}
-
-interface Spot {
-  readonly foot: Pixel;
-  readonly center: Pixel;
+interface SeenLine {
+  readonly points: readonly Pixel[];
+  readonly radiusPx: number;
 }
 
 function rectAt(center: Pixel, { width, height }: Viewport, margin: number): Rect {
@@ -47,80 +32,64 @@ function rectAt(center: Pixel, { width, height }: Viewport, margin: number): Rec
   return { left: left - margin, top: top - margin, right: left + width + margin, bottom: top + height + margin };
 }
 
-/** Where a label may stand, best first. */
-function spotsFor(label: Label, size: Viewport, projection: Projection): Spot[] {
-  const from = projectPoint(projection, label.anchor[0]);
-  const to = projectPoint(projection, label.anchor[1]);
-  const span = spanInside(from, to, { left: 0, top: 0, right: projection.width, bottom: projection.height });
-  if (!span || (label.kind !== 'selected' && (label.extentIn ?? Infinity) * projection.scale < SMALLEST_EXTENT_PX))
-    return [];
-  if (label.radius === null)
-    return [0, -1, 1].map((rows) => ({ foot: from, center: [from[0], from[1] + rows * size.height] }));
-
-  const radiusPx = 1.25 * pipeRadiusPx(label.radius, projection.scale);
-  const spotAt = (foot: Pixel, angle: number, gap: number): Spot => {
-    const way: Pixel = [Math.cos(angle), Math.sin(angle)];
-    const reach = (Math.abs(way[0]) * size.width + Math.abs(way[1]) * size.height) / 2;
-    return { foot, center: stepFrom(foot, way, radiusPx + gap + reach, 0) };
-  };
-  if (pixelDistance(from, to) < SMALLEST_EXTENT_PX) {
-    // A length beside a pipe seen end on would be taken for its neighbor's.
-    if (label.kind === 'length') return [];
-    const lean = heading([0, 0], projectDirection(projection, label.lean ?? [0, 0, 1]));
-    const first = Math.atan2(lean[1], lean[0]);
-    return GAPS_PX.flatMap((gap) => EIGHTH_TURNS.map((turn) => spotAt(from, first + (turn * Math.PI) / 4, gap + 4)));
-  }
-  const above = Math.atan((to[1] - from[1]) / (to[0] - from[0] + 1e-6)) - Math.PI / 2;
-  const feet = SHARES_ALONG.map((share) => pixelBetween(from, to, span[0] + (span[1] - span[0]) * share));
-  return GAPS_PX.flatMap((gap) =>
-    feet.flatMap((foot) => [spotAt(foot, above, gap), spotAt(foot, above + Math.PI, gap)]),
-  );
+function isOff(lines: readonly SeenLine[], { center }: Spot, size: Viewport): boolean {
+  return lines.every(({ points, radiusPx }) => {
+    const rect = rectAt(center, size, radiusPx + 1);
+    return points.every((to, index) => index === 0 || !spanInside(points[index - 1], to, rect));
+  });
 }
 
-/** Gives each label in turn the best spot that is inside the picture, on no other label and off the subject's pipe. */
+function isFree(rect: Rect, taken: readonly Rect[], { width, height }: Viewport): boolean {
+  const isInside = rect.left >= 0 && rect.top >= 0 && rect.right <= width && rect.bottom <= height;
+  return isInside && !taken.some((other) => rectsOverlap(rect, other));
+}
+
+function leaderPath({ kind, radius }: Label, { foot, center }: Spot, rect: Rect, scale: number): string {
+  const inside = spanInside(foot, center, rect);
+  if (radius === null || !inside) return '';
+  const start = stepFrom(foot, heading(foot, center), pipeRadiusPx(kind === 'end' ? 0 : radius, scale), 0);
+  return linePath([start, pixelBetween(foot, center, inside[0])]);
+}
+
+/**
+ * Gives each label in turn its best spot that is inside the picture, on no other label or overlay, and off the subject's
+ * pipe. It keeps off other pipe too where it can.
+ */
 export function layOutLabels(
   labels: readonly Label[],
   sizes: LabelSizes,
-  keepClear: KeepClear,
+  model: SiteModel,
+  overlays: readonly Rect[],
   projection: Projection,
 ): LabelLayout {
-  const { subjectLine, ends, overlays } = keepClear;
-  const pipe = (subjectLine?.corners ?? []).map((corner) => projectPoint(projection, corner));
-  const pipePx = pipeRadiusPx(subjectLine?.radius ?? 0, projection.scale);
+  const { subjectLine, ends, lines } = model;
+  const seenPoint = (point: Vec3): Pixel => projectPoint(projection, point);
+  const seenLine = ({ corners, radius }: Pick<CenterLine, 'corners' | 'radius'>): SeenLine => ({
+    points: corners.map(seenPoint),
+    radiusPx: pipeRadiusPx(radius, projection.scale),
+  });
+  const subject = subjectLine ? [seenLine(subjectLine)] : [];
+  const stubs = ends.map(({ point, behind, radius }) => ({ corners: [point, behind], radius }));
+  const others = [...stubs, ...(lines.length <= MOST_AVOIDED_LINES ? lines : [])].map(seenLine);
   const arrows = ends.map((end) =>
-    rectAround([projectPoint(projection, end.point), ...arrowOf(end, subjectLine !== null, projection)]),
+    rectAround([seenPoint(end.point), ...arrowOf(end, subjectLine !== null, projection)]),
   );
   const taken = [compassRect(projection), ...overlays, ...arrows];
-  const isFree = (rect: Rect): boolean =>
-    rect.left >= 0 &&
-    rect.top >= 0 &&
-    rect.right <= projection.width &&
-    rect.bottom <= projection.height &&
-    !taken.some((other) => rectsOverlap(rect, other));
-  const isOffPipe = (rect: Rect): boolean =>
-    pipe.every((to, index) => index === 0 || !spanInside(pipe[index - 1], to, rect));
 
   const rects: Record<string, Rect> = {};
   let leaders = '';
   for (const label of labels) {
     const size = sizes[label.key];
     if (!size) continue;
-    const spot = spotsFor(label, size, projection).find(
-      ({ center }) => isFree(rectAt(center, size, 2)) && isOffPipe(rectAt(center, size, pipePx)),
-    );
+    const spots = spotsFor(label, size, projection);
+    const willDo = (spot: Spot): boolean =>
+      isFree(rectAt(spot.center, size, 2), taken, projection) && isOff(subject, spot, size);
+    const spot = spots.find((each) => willDo(each) && isOff(others, each, size)) ?? spots.find(willDo);
     if (!spot) continue;
-    rects[label.key] = rectAt(spot.center, size, 0);
-    taken.push(rects[label.key]);
-    const edge = spanInside(spot.foot, spot.center, rects[label.key]);
-    if (label.radius !== null && edge) {
-      const start = stepFrom(
-        spot.foot,
-        heading(spot.foot, spot.center),
-        label.kind === 'end' ? 4 : pipeRadiusPx(label.radius, projection.scale),
-        0,
-      );
-      leaders += linePath([start, pixelBetween(spot.foot, spot.center, edge[0])]);
-    }
+    const rect = rectAt(spot.center, size, 0);
+    rects[label.key] = rect;
+    taken.push(rect);
+    leaders += leaderPath(label, spot, rect, projection.scale);
   }
   return { rects, leaders };
 }

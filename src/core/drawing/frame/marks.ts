@@ -55,7 +55,7 @@ export function arrowOf({ point, normal, radius }: EndMark, hasPipe: boolean, pr
   if (!facing || Math.abs(facing[2]) > 0.97) return [];
   const way = heading([0, 0], facing);
   const length = 16 + 16 * Math.hypot(facing[0], facing[1]);
-  const beside = hasPipe ? (1.35 * pipeRadiusPx(radius, projection.scale) + 8) * (way[0] < -1e-6 ? -1 : 1) : 0;
+  const beside = hasPipe ? (1.7 * pipeRadiusPx(radius, projection.scale) + 7) * (way[0] < -1e-6 ? -1 : 1) : 0;
   const tail = stepFrom(projectPoint(projection, point), way, hasPipe ? 0 : 7, beside);
   const side = (sign: number): Pixel[] => ARROW_SIDE.map((at) => stepFrom(tail, way, at[0] * length, sign * at[1]));
   return side(-1).concat(side(1).reverse());
@@ -75,7 +75,7 @@ export function drawMarks(sheet: Sheet, model: SiteModel, projection: Projection
 
 /** Where the axis marker stands: in the top right corner, and smaller in a small picture. */
 export function compassRect({ width, height }: Viewport): Rect {
-  const size = clamp(Math.min(width, height) / 4.5, 60, 84);
+  const size = clamp(Math.min(width, height) / 5.3, 56, 80);
   return { left: width - size - 6, top: 6, right: width - 6, bottom: size + 6 };
 }
 
@@ -88,9 +88,9 @@ export function drawAxes(sheet: Sheet, projection: Projection): void {
   draw(sheet, 'compass', circlePath(center, radius));
   AXIS_NAMES.forEach((name, axis) => {
     const way: Pixel = [projection.right[axis], projection.down[axis]];
-    const tip = stepFrom(center, way, radius - 17, 0);
+    const tip = stepFrom(center, way, radius - 15, 0);
     const isEndOn = Math.abs(projection.toward[axis]) > 0.995;
-    const at = stepFrom(tip, isEndOn ? [-0.9, 0.9] : heading(center, tip), 9, 0);
+    const at = stepFrom(tip, isEndOn ? [-0.9, 0.9] : heading(center, tip), 8, 0);
     const letter = LETTERS[axis].map((line) => linePath(line.map((to) => [at[0] + to[0], at[1] + to[1]])));
     draw(sheet, `axis-${name}`, linePath([center, tip]) + letter.join('') + (isEndOn ? circlePath(tip, 2) : ''));
     draw(sheet, `origin-${name}`, linePath([origin, stepFrom(origin, way, 16, 0)]));

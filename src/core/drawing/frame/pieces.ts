@@ -7,8 +7,8 @@ import type { Projection } from '../projection';
 import { isInView, mix, pixelDistance, rectAround, type Rect } from './plane';
 import { outlineOf, seenRing, type SeenRing } from './solids';
 
-const THINNEST_RADIUS_PX = 2.4;
-const LEAST_LIP_PX = 1.1;
+const THINNEST_RADIUS_PX = { foreground: 3, background: 1.8 };
+const LEAST_LIP_PX = 1;
 
 /** A solid, or half of a long one, as it lies in the picture. */
 export interface Piece {
@@ -26,7 +26,12 @@ export interface Piece {
 
 /** Pipe is drawn at its true diameter until that is too thin to see. */
 export function pipeRadiusPx(radiusIn: number, scale: number): number {
-  return Math.max(radiusIn * scale, THINNEST_RADIUS_PX);
+  return Math.max(radiusIn * scale, THINNEST_RADIUS_PX.foreground);
+}
+
+/** Other routes than the subject may grow thinner, so that it stands out among them. */
+export function backgroundRadiusPx(radiusIn: number, scale: number): number {
+  return Math.max(radiusIn * scale, THINNEST_RADIUS_PX.background);
 }
 
 export function pointBetween(from: Vec3, to: Vec3, share: number): Vec3 {
@@ -74,7 +79,7 @@ function splitPieces(solid: Solid, finish: Finish, rings: SeenRing[], before: Pi
 
 /** What is in view of one route, in as much detail as the zoom can show. */
 export function piecesOf(pipework: Pipework, projection: Projection, selectedSegment: number | null): Piece[] {
-  const pipePx = pipeRadiusPx(pipework.radius, projection.scale);
+  const pipePx = (pipework.isSubject ? pipeRadiusPx : backgroundRadiusPx)(pipework.radius, projection.scale);
   const radiusPx = (girth: number): number => Math.max(girth * pipePx, girth > 1.15 ? pipePx + LEAST_LIP_PX : 0);
   const solids = pipework.tiers.find(({ fromScale }) => projection.scale >= fromScale)?.solids ?? [];
   const pieces: Piece[] = [];

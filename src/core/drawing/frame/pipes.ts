@@ -1,14 +1,14 @@
 'worklet';
 
 import type { Vec3 } from '../../geometry/vector';
-import type { Pipework } from '../model/types';
+import type { Scenery } from '../model/types';
 import { linePath, polygonPath } from '../paths';
 import { projectPoint, type Projection } from '../projection';
 import type { SeenBox } from './boxes';
-import { stackDepths } from './depthOrder';
+import { pieceCoverage, stackDepths } from './depthOrder';
 import { piecesOf, type Piece } from './pieces';
 import { heading, isInView, rectAround, rectsOverlap, stepFrom } from './plane';
-import { DEPTH_SLOTS, draw, type Sheet } from './sheet';
+import { draw, type Sheet } from './sheet';
 import { discPath, shadingOf } from './solids';
 import { veilPath } from './veil';
 
@@ -44,21 +44,23 @@ function bodyPath({ rings, outline, isHalf }: Piece): string {
   );
 }
 
+/** Returns how many depth slots the pipes need. With fewer than that, the deepest share the last. */
 export function drawPipes(
   sheet: Sheet,
-  pipework: readonly Pipework[],
-  selectedSegment: number | null,
+  scenery: Scenery,
   boxes: readonly SeenBox[],
+  slotCount: number,
   projection: Projection,
-): void {
+): number {
+  const { pipework, selectedSegment } = scenery;
   const runs = pipework.map((run) => piecesOf(run, projection, selectedSegment));
-  const depths = stackDepths(runs.flat());
+  const depths = stackDepths(runs.flat(), pieceCoverage);
   let index = 0;
   for (const pieces of runs) {
     const bounds = rectAround(pieces.flatMap(({ outline }) => outline));
     const nearby = boxes.filter((box) => rectsOverlap(bounds, box.bounds));
     for (const piece of pieces) {
-      const slot = Math.max(0, DEPTH_SLOTS - 1 - depths[index++]);
+      const slot = Math.min(depths[index++], slotCount - 1);
       const { shade, shine } = shadingOf(piece.rings);
       draw(sheet, `${piece.finish}-${slot}`, bodyPath(piece));
       draw(sheet, `shade-${slot}`, shade);
@@ -66,4 +68,5 @@ export function drawPipes(
       draw(sheet, `veil-${slot}`, piece.finish === 'selected' ? '' : veilPath(piece, nearby, projection.toward));
     }
   }
+  return Math.max(-1, ...depths) + 1;
 }

@@ -12,7 +12,7 @@ import { draw, type Sheet } from './sheet';
 
 const STEPS_IN = [1, 3, 6, 12, 24, 60, 120, 300, 600, 1200, 3000, 6000];
 const STEPS_MM = [10, 25, 50, 100, 250, 500, 1000, 2500, 5000, 10_000, 25_000, 50_000, 100_000];
-const SMALLEST_SQUARE_PX = 18;
+const SMALLEST_SQUARE_PX = 24;
 const CLOSEST_LINES_PX = 3;
 
 /** The side of a grid square, in inches: the smallest round length that is not crowded at this zoom. */

@@ -4,8 +4,8 @@ import type { AxisName } from '../../geometry/vector';
 import type { Role } from '../../model/route';
 import type { Finish, Tint } from '../model/types';
 
-/** Pipes are drawn into this many slots, far to near. Whatever lies deeper still shares the farthest. */
-export const DEPTH_SLOTS = 9;
+/** Things that cover each other are drawn into depth slots, numbered from the front. */
+type Slot = number;
 
 /** Each layer is one SVG path, whose paint never changes. */
 export type Layer =
@@ -20,15 +20,12 @@ export type Layer =
   | 'shells'
   | 'pipeShells'
   | 'hiddenEdges'
-  | `faces-${Tint}`
-  | `edges-${Tint}`
-  | 'litFaces'
-  | 'shadedFaces'
+  | `${`${Tint}-faces` | `${Tint}-edges` | 'litFaces' | 'shadedFaces'}-${Slot}`
   | 'bores'
   | 'rollingBoxes'
   | 'faultGlow'
   | `plain-${Finish}`
-  | `${Finish | 'shade' | 'shine' | 'veil'}-${number}`
+  | `${Finish | 'shade' | 'shine' | 'veil'}-${Slot}`
   | 'arrows'
   | Role
   | 'passThrough'

@@ -1,4 +1,5 @@
 import { boxAround, boxCorners, boxEnlarged, type Box } from '../../geometry/box';
+import { withCoordinate } from '../../geometry/openings';
 import { AXIS_NAMES, distance, ORIGIN, vectorFrom, type Axis, type Vec3 } from '../../geometry/vector';
 import { ROLES, type Route } from '../../model/route';
 import { ROOM_SIDES, type Room, type RoomSide } from '../../model/site';
@@ -26,6 +27,16 @@ export function boundsOf(boxes: readonly Box[]): Box {
 /** The box with enough around it to show where it stands. */
 export function inContext(box: Box): Box {
   return boxEnlarged(box, Math.max(SURROUNDINGS_IN / 2, distance(box.min, box.max) / 12));
+}
+
+/** The boxes with the floor under them, unless that is so far down that they would shrink to a speck. */
+export function withFloorBelow(boxes: readonly Box[], floorZ: number): Box[] {
+  const { min, max } = boundsOf(boxes);
+  const below = boxes.map((box) => ({
+    min: withCoordinate(box.min, 2, floorZ),
+    max: withCoordinate(box.max, 2, floorZ),
+  }));
+  return [...boxes, ...(Math.abs(min[2] - floorZ) < distance(min, max) / 2 ? below : [])];
 }
 
 export function framingPoints(boxes: readonly Box[]): Vec3[] {

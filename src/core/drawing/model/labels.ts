@@ -1,6 +1,6 @@
 import { withCoordinate } from '../../geometry/openings';
 import { segmentsThrough, type Segment } from '../../geometry/segment';
-import { add, distance, scale, type Vec3 } from '../../geometry/vector';
+import { add, directionBetween, distance, ORIGIN, scale, type Vec3 } from '../../geometry/vector';
 import { formatLength } from '../../lengths/format';
 import { faceLabel, ROLE_LABELS, ROOM_SIDE_LABELS } from '../../model/labels';
 import type { Route } from '../../model/route';
@@ -33,6 +33,13 @@ function endLabels({ ends }: SiteModel, route: Route): Label[] {
   });
 }
 
+/** Away from a segment's two neighbors, so that its label is not taken for theirs. Up, where they pull both ways. */
+function outsideOfBends(corners: readonly Vec3[], index: number): Vec3 {
+  const awayFrom = (neighbor: number, own: number): Vec3 =>
+    corners[neighbor] ? directionBetween(corners[neighbor], corners[own]) : ORIGIN;
+  return add(add(awayFrom(index - 1, index), awayFrom(index + 2, index + 1)), [-0.01, 0, 0.1]);
+}
+
 /** Longest first, after the selected one. */
 function lengthLabels({ subjectLine }: SiteModel, { selectedSegment, unit }: Options): Label[] {
   if (!subjectLine) return [];
@@ -42,9 +49,15 @@ function lengthLabels({ subjectLine }: SiteModel, { selectedSegment, unit }: Opt
       key: `segment ${segmentIndex}`,
       kind: segmentIndex === selectedSegment ? ('selected' as const) : ('length' as const),
       text: formatLength(distance(...anchor), unit),
-      ...{ anchor, radius, extentIn: distance(...anchor), target: { routeId, segmentIndex } },
+      anchor,
+      radius,
+      lean: outsideOfBends(corners, segmentIndex),
+      target: { routeId, segmentIndex },
     }))
-    .sort((a, b) => Number(b.kind === 'selected') - Number(a.kind === 'selected') || b.extentIn - a.extentIn);
+    .sort(
+      (a, b) =>
+        Number(b.kind === 'selected') - Number(a.kind === 'selected') || distance(...b.anchor) - distance(...a.anchor),
+    );
 }
 
 /** Names the side of the room that made the route fail, where it is nearest to an end. */
@@ -68,8 +81,10 @@ function routeLabels(route: Route): Label[] {
 }
 
 function obstacleLabel({ id, name, box }: Obstacle): Label {
-  const label = pointLabel(id, 'name', name, scale(add(box.min, box.max), 0.5));
-  return { ...label, radius: null, extentIn: distance(box.min, box.max) / 3, target: { obstacleId: id } };
+  const center = scale(add(box.min, box.max), 0.5);
+  const anchor: Segment = [withCoordinate(center, 2, box.max[2]), withCoordinate(center, 2, box.min[2])];
+  const extentIn = distance(box.min, box.max) / 5;
+  return { key: id, kind: 'name', text: name, anchor, radius: null, extentIn, target: { obstacleId: id } };
 }
 
 /** In order of importance, since a label that finds no room is left out. */

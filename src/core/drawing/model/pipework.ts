@@ -8,7 +8,8 @@ import { takeoffOf, type RouteTakeoff } from '../../takeoff/routeTakeoff';
 import { cylinder, elbowSolids, leverSolids, straightSolids, type FittingStyle } from './fittings';
 import type { Pipework, Solid } from './types';
 
-const EXISTING_PIPE_IN = 6;
+/** How much of the existing pipe is drawn behind each end. */
+export const STUB_IN = 6;
 /** Stands in until a size is picked. */
 const UNSIZED = { outsideDiaIn: 1, socketDepthIn: 0.75 };
 
@@ -30,7 +31,7 @@ function existingSolids(project: Project, route: Route, role: Role): Solid[] {
     const stops = role === 'start' ? [-farIn, -nearIn] : [nearIn, farIn];
     return cylinder('existing', point, scale(FACE_NORMALS[face], way), stops, (girth * outsideDiaIn) / 2);
   };
-  const farIn = Math.max(EXISTING_PIPE_IN, 2 * socketDepthIn);
+  const farIn = Math.max(STUB_IN, 2 * socketDepthIn);
   if (conn !== 'MALE') return [behind(route.solution && route.status !== 'STALE' ? socketDepthIn : 0, farIn, 1)];
   const solids = [behind(0, 1.2 * socketDepthIn, 1.24), behind(1.2 * socketDepthIn, farIn, 1)];
   return role === 'start' ? solids.reverse() : solids;

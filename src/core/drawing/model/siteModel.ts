@@ -1,13 +1,14 @@
 import { boxAround, type Box } from '../../geometry/box';
 import { FACE_NORMALS } from '../../geometry/face';
+import { pointAlong } from '../../geometry/vector';
 import type { Project } from '../../model/project';
 import { ROLES, type Route } from '../../model/route';
 import type { Obstacle } from '../../model/site';
 import { clashesOf } from '../../project/standing';
 import { takeoffOf } from '../../takeoff/routeTakeoff';
 import { carvingOf } from './carving';
-import { boundsOf, boxAt, framingPoints, inContext, pointsOf, roomModelOf } from './framing';
-import { pipeSizeOf } from './pipework';
+import { boundsOf, boxAt, framingPoints, inContext, pointsOf, roomModelOf, withFloorBelow } from './framing';
+import { pipeSizeOf, STUB_IN } from './pipework';
 import type { Block, CenterLine, EndMark, SiteModel, Subject } from './types';
 
 function centerLinesOf({ id, material, status, solution }: Route): CenterLine[] {
@@ -20,7 +21,9 @@ function endsOf(project: Project, route: Route): EndMark[] {
   const radius = pipeSizeOf(project, route).outsideDiaIn / 2;
   return ROLES.flatMap((role) => {
     const { point, face } = route[role];
-    return point ? [{ role, point, normal: face && FACE_NORMALS[face], radius }] : [];
+    if (!point) return [];
+    const normal = face && FACE_NORMALS[face];
+    return [{ role, point, normal, behind: normal ? pointAlong(point, normal, -STUB_IN) : point, radius }];
   });
 }
 
@@ -61,11 +64,12 @@ export function siteModelOf(project: Project, { routeId, obstacleId, marker }: S
   const subject = [...(route ? extentOf(project, route) : []), ...(obstacle ? [obstacle.box] : []), ...measured];
   const hasWalls = room.sides.some(({ axis }) => axis !== 2);
   const site = hasWalls || contents.length === 0 ? [room.box, ...contents] : contents;
-  const framed = subject.length > 0 ? subject : site;
+  const shown = subject.length > 0 ? subject : site;
+  const framed = shown.length === 1 || route?.failure ? shown.map(inContext) : shown;
 
   const shellOf = (each: Route): number => each.clearanceIn + pipeSizeOf(project, each).outsideDiaIn / 2;
   return {
-    framed: framingPoints(framed.length === 1 || route?.failure ? framed.map(inContext) : framed),
+    framed: framingPoints(route ? withFloorBelow(framed, room.box.min[2]) : framed),
     room,
     blocks,
     lines,

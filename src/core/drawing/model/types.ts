@@ -3,6 +3,7 @@ import type { Segment } from '../../geometry/segment';
 import type { Axis, Vec3 } from '../../geometry/vector';
 import type { Material } from '../../model/pipe';
 import type { Role } from '../../model/route';
+import type { LengthUnit } from '../../model/settings';
 import type { ObstacleKind } from '../../model/site';
 
 // A model is plain data, made once for an edit. On a phone it is copied to the UI thread, which draws each frame from it.
@@ -76,6 +77,8 @@ export interface EndMark {
   readonly role: Role;
   readonly point: Vec3;
   readonly normal: Vec3 | null;
+  /** The far end of the existing pipe that is drawn behind it. */
+  readonly behind: Vec3;
   readonly radius: number;
 }
 
@@ -99,6 +102,18 @@ export interface SiteModel {
   readonly marker: Vec3 | null;
 }
 
+/** All that a frame shows, from whatever side. */
+export interface Scenery {
+  readonly model: SiteModel;
+  /** The routes that are drawn in full. */
+  readonly pipework: readonly Pipework[];
+  /** The rest of them. */
+  readonly plainLines: readonly CenterLine[];
+  readonly selectedSegment: number | null;
+  readonly hasShells: boolean;
+  readonly unit: LengthUnit;
+}
+
 export interface Label {
   readonly key: string;
   readonly kind: 'end' | 'marker' | 'alarm' | 'length' | 'selected' | 'route' | 'name';
@@ -107,7 +122,7 @@ export interface Label {
   readonly anchor: Segment;
   /** The radius of what it must stand clear of. With null it may sit on its anchor. */
   readonly radius: number | null;
-  /** The side of a point to try first. */
+  /** The side to try first. */
   readonly lean?: Vec3;
   /** It is left out while this many inches are too few pixels to point at. */
   readonly extentIn?: number;

@@ -80,9 +80,9 @@ export function Stage(props: Props): ReactNode {
       ? labelsOf(model, { ...subject, routes, obstacles, selectedSegment, unit, isBrief: isInPage })
       : [];
   }, [project, ids, hasLabels, model, subject, routes, selectedSegment, unit, isInPage]);
-  const keepClear = useStable({ subjectLine: model.subjectLine, ends: model.ends, overlays: props.overlays });
+  const overlays = useStable(props.overlays);
   const sizes = useSharedValue<LabelSizes>({});
-  const layout = useDerivedValue(() => layOutLabels(labels, sizes.get(), keepClear, projection.get()));
+  const layout = useDerivedValue(() => layOutLabels(labels, sizes.get(), model, overlays, projection.get()));
 
   const canvas = useRef<View>(null);
   const tap = (pixel: Pixel): void =>

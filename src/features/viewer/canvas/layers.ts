@@ -1,8 +1,8 @@
 import type { PathProps } from 'react-native-svg';
 
-import type { Scenery } from '@/core/drawing/frame/frame';
-import { DEPTH_SLOTS, type Layer } from '@/core/drawing/frame/sheet';
-import type { Finish, Tint } from '@/core/drawing/model/types';
+import { blockSlotCount, CROWD } from '@/core/drawing/frame/blocks';
+import type { Layer } from '@/core/drawing/frame/sheet';
+import type { Finish, Scenery, Tint } from '@/core/drawing/model/types';
 import { UNITS_PER_PIXEL } from '@/core/drawing/paths';
 import { AXIS_NAMES } from '@/core/geometry/vector';
 import type { DrawingColors } from '@/ui/drawingColors';
@@ -26,8 +26,12 @@ function when(isNeeded: unknown, ...layers: PaintedLayer[]): PaintedLayer[] {
   return isNeeded ? layers : [];
 }
 
+function farToNear(slotCount: number, layersIn: (slot: number) => PaintedLayer[]): PaintedLayer[] {
+  return Array.from({ length: slotCount }, (_, index) => layersIn(slotCount - 1 - index)).flat();
+}
+
 function roomLayers({ model }: Scenery, inks: DrawingColors): PaintedLayer[] {
-  const { fault } = inks.obstacles;
+  const fault = inks.obstacles.fault.stroke;
   return [
     ['openGrid', line(inks.grid, 1, 0.3)],
     ['farSides', { ...wash(inks.room, 0.08), ...line(inks.room, 1, 0.7) }],
@@ -46,29 +50,36 @@ function roomLayers({ model }: Scenery, inks: DrawingColors): PaintedLayer[] {
 function obstacleLayers({ model, hasShells }: Scenery, inks: DrawingColors, colors: Colors): PaintedLayer[] {
   const present = new Set(model.blocks.map(({ tint }) => tint));
   const tints = (Object.keys(inks.obstacles) as Tint[]).filter((tint) => present.has(tint));
-  const isStressed = (tint: Tint): boolean => tint === 'stressed' || tint === 'fault';
-  const { fault } = inks.obstacles;
+  const slotCount = blockSlotCount(model.blocks.length);
+  const edgeOf = (tint: Tint): PathProps => {
+    const { stroke } = inks.obstacles[tint];
+    return tint === 'stressed' || tint === 'fault'
+      ? line(stroke, 2)
+      : line(stroke, 1, model.blocks.length > CROWD ? 0.45 : 0.9);
+  };
+  const slotLayers = (slot: number): PaintedLayer[] => [
+    ...tints.map((tint): PaintedLayer => [`${tint}-faces-${slot}`, wash(inks.obstacles[tint].fill, 0.62)]),
+    [`litFaces-${slot}`, wash(inks.litFace)],
+    [`shadedFaces-${slot}`, wash(inks.shadow)],
+    ...tints.map((tint): PaintedLayer => [`${tint}-edges-${slot}`, edgeOf(tint)]),
+  ];
+  const hasBores = model.blocks.some(({ carving }) => carving?.bores.length);
   return [
     ...when(hasShells, ['shells', { ...wash(inks.shell, 0.07), ...line(inks.shell, 1, 0.35) }]),
     ...when(hasShells && model.convertedLines.length, ['pipeShells', wash(inks.shell, 0.16)]),
-    ...tints.map((tint): PaintedLayer => [`faces-${tint}`, wash(inks.obstacles[tint], isStressed(tint) ? 0.32 : 0.2)]),
-    ...when(
-      tints.length,
-      ['litFaces', wash(inks.litFace)],
-      ['shadedFaces', wash(inks.shadow)],
-      ['hiddenEdges', line(inks.room, 1, 0.4)],
-    ),
-    ...when(
-      model.blocks.some(({ carving }) => carving),
-      ['bores', { ...wash(colors.canvas, 0.8), ...line(colors.muted, 1.25) }],
-    ),
-    ...tints.map((tint): PaintedLayer => [`edges-${tint}`, line(inks.obstacles[tint], isStressed(tint) ? 2 : 1, 0.85)]),
+    ['hiddenEdges', line(inks.room, 1, 0.8)],
+    ...farToNear(slotCount, slotLayers),
+    ...when(hasBores, ['bores', { ...wash(colors.canvas, 0.8), ...line(colors.muted, 1.25) }]),
     ...when(model.rollingBoxes.length, ['rollingBoxes', { ...line(colors.ink, 1, 0.6), ...dashed(4, 3) }]),
-    ...when(model.faultLine, ['faultGlow', wash(fault, 0.55)]),
+    ...when(model.faultLine, ['faultGlow', wash(inks.obstacles.fault.stroke, 0.55)]),
   ];
 }
 
-function pipeLayers({ model, pipework, plainLines, selectedSegment }: Scenery, inks: DrawingColors): PaintedLayer[] {
+function pipeLayers(
+  { model, pipework, plainLines, selectedSegment }: Scenery,
+  slotCount: number,
+  inks: DrawingColors,
+): PaintedLayer[] {
   const paintOf = (finish: Finish): PathProps => ({
     ...inks.finishes[finish],
     ...(finish === 'stale' && dashed(4, 3)),
@@ -85,7 +96,7 @@ function pipeLayers({ model, pipework, plainLines, selectedSegment }: Scenery, i
   const plainFinishes = new Set(plainLines.map(({ finish }) => finish));
   return [
     ...[...plainFinishes].map((finish): PaintedLayer => [`plain-${finish}`, paintOf(finish)]),
-    ...Array.from({ length: finishes.size > 0 ? DEPTH_SLOTS : 0 }, (_, slot) => slotLayers(slot)).flat(),
+    ...farToNear(slotCount, slotLayers),
   ];
 }
 
@@ -107,12 +118,12 @@ function markLayers({ model }: Scenery, colors: Colors): PaintedLayer[] {
 }
 
 /** The layers that the scenery can use, bottom first. */
-export function layersOf(scenery: Scenery, inks: DrawingColors, colors: Colors): PaintedLayer[] {
+export function layersOf(scenery: Scenery, slotCount: number, inks: DrawingColors, colors: Colors): PaintedLayer[] {
   return [
     ...roomLayers(scenery, inks),
     ...AXIS_NAMES.map((name): PaintedLayer => [`origin-${name}`, line(colors.axis[name], 1.5, 0.7)]),
     ...obstacleLayers(scenery, inks, colors),
-    ...pipeLayers(scenery, inks),
+    ...pipeLayers(scenery, slotCount, inks),
     ...markLayers(scenery, colors),
   ];
 }
