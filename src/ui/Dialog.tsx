@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useBrowserBack } from './browserExits';
 import { Button } from './Button';
 import { Layer } from './Layer';
 import { Row } from './layout';
@@ -22,6 +23,7 @@ interface Props {
 /** Open for as long as it is rendered. Render it inside whatever opens it, since iOS stacks only nested modals. */
 export function Dialog({ title, message, children, confirm, closeLabel = 'Cancel', onClose }: Props): ReactNode {
   const styles = useStyles();
+  useBrowserBack(true, onClose);
   return (
     <Layer transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -1,8 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
+import { useBrowserBack, useUnloadWarning } from './browserExits';
 import { Dialog } from './Dialog';
 
 interface Props {
@@ -19,13 +19,8 @@ export function LeaveGuard({ hasUnsavedInput, trySaving }: Props): ReactNode {
     if (await trySaving?.()) navigation.dispatch(action);
     else setHeldAction(action);
   });
-
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !hasUnsavedInput) return;
-    const askFirst = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', askFirst);
-    return () => window.removeEventListener('beforeunload', askFirst);
-  }, [hasUnsavedInput]);
+  useUnloadWarning(hasUnsavedInput);
+  useBrowserBack(useIsFocused() && hasUnsavedInput, navigation.goBack);
 
   if (!heldAction) return null;
   const keep = (): void => setHeldAction(null);

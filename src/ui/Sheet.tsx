@@ -2,9 +2,10 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useBrowserBack, useUnloadWarning } from './browserExits';
 import { IconButton } from './Button';
 import { Layer } from './Layer';
-import { DiscardDialog, LeaveGuard } from './LeaveGuard';
+import { DiscardDialog } from './LeaveGuard';
 import { Page, type PageProps } from './Page';
 
 interface Props extends Omit<PageProps, 'leading'> {
@@ -17,6 +18,8 @@ interface Props extends Omit<PageProps, 'leading'> {
 export function Sheet({ hasUnsavedInput = false, onClose, ...page }: Props): ReactNode {
   const [isAsking, setAsking] = useState(false);
   const close = (): void => (hasUnsavedInput ? setAsking(true) : onClose());
+  useUnloadWarning(hasUnsavedInput);
+  useBrowserBack(true, close);
   return (
     <Layer aria-label={page.title} onRequestClose={close}>
       {/* On Android a modal is outside the app's own gesture root. */}
@@ -24,7 +27,6 @@ export function Sheet({ hasUnsavedInput = false, onClose, ...page }: Props): Rea
         <Page {...page} leading={<IconButton label="Close" icon={X} onPress={close} />} />
       </GestureHandlerRootView>
       {isAsking && <DiscardDialog onDiscard={onClose} onKeep={() => setAsking(false)} />}
-      <LeaveGuard hasUnsavedInput={hasUnsavedInput} />
     </Layer>
   );
 }

@@ -36,13 +36,17 @@ export function solutionHolds(project: Project, route: Route): boolean {
   );
 }
 
+// Each route's remarks ask for the whole project's clashes, and an export asks for every route's remarks.
+const knownClashes = new WeakMap<Project['routes'], Clash[]>();
+
 /** Solved routes do not block each other, since they may be options for one run. This finds where they touch. */
 export function clashesOf({ routes }: Pick<Project, 'routes'>): Clash[] {
-  return findClashes(
-    routes.flatMap(({ id, status, solution }) =>
-      solution && status !== 'STALE'
-        ? [{ id, corners: solution.corners, outsideDiaIn: solution.dimensions.outsideDiaIn }]
-        : [],
-    ),
+  const runs = routes.flatMap(({ id, status, solution }) =>
+    solution && status !== 'STALE'
+      ? [{ id, corners: solution.corners, outsideDiaIn: solution.dimensions.outsideDiaIn }]
+      : [],
   );
+  const clashes = knownClashes.get(routes) ?? findClashes(runs);
+  knownClashes.set(routes, clashes);
+  return clashes;
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { newRoute } from '@/core/project/create';
 import { withRoute } from '@/core/project/routeEdits';
+import { ExportButton } from '@/features/exports/ExportButton';
 import { ProjectCost } from '@/features/prices/ProjectCost';
 import { UnitPrices } from '@/features/prices/UnitPrices';
 import { RoutesSection } from '@/features/routes/RoutesSection';
@@ -11,6 +12,7 @@ import { routePath } from '@/features/shell/paths';
 import { useDevices } from '@/features/shell/services';
 import { SiteSection } from '@/features/site/SiteSection';
 import { SitePreview } from '@/features/viewer/SitePreview';
+import { openTarget } from '@/features/viewer/SiteScreen';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 
@@ -33,10 +35,11 @@ export function ProjectScreen({ project }: ProjectProps): ReactNode {
       title={project.name}
       parent="/"
       actions={<ProjectMenu project={project} onDeleted={() => router.dismissTo('/')} />}
-      picture={<SitePreview project={project} />}
+      picture={<SitePreview project={project} onOpen={(target) => openTarget(project.id, target)} />}
       pictureHeight={isBare ? 0 : undefined}
       footer={
         <>
+          {project.routes.some(({ solution }) => solution) && <ExportButton project={project} />}
           <Button grow variant="primary" label="Add route" icon={Plus} onPress={addRoute} />
         </>
       }

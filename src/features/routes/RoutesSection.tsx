@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Waypoints from 'lucide-react-native/icons/waypoints';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { countLabel } from '@/core/model/labels';
 import { clashesOf } from '@/core/project/standing';
@@ -19,7 +19,7 @@ import { useSolve } from './useSolve';
 
 export function RoutesSection({ project }: ProjectProps): ReactNode {
   const { routes } = project;
-  const clashingIds = useMemo(() => new Set(clashesOf({ routes }).flatMap(({ routeIds }) => routeIds)), [routes]);
+  const clashingIds = new Set(clashesOf(project).flatMap(({ routeIds }) => routeIds));
   const planTogether = {
     label: 'Plan together',
     icon: Waypoints,
