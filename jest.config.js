@@ -25,7 +25,6 @@ module.exports = {
     {
       displayName: 'logic',
       testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
-      transform: { '\\.[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
       moduleNameMapper,
       transformIgnorePatterns,
     },
