@@ -1,3 +1,6 @@
+// Its listener must be added before the router's.
+import '@/ui/browserExits';
+
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 

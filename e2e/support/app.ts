@@ -132,3 +132,17 @@ export async function solve(page) {
   await button(page, /^(Re-solve|Solve)$/).click();
   await expectScreen(page, '3D View');
 }
+
+/** From the Project screen, and back to it. */
+export async function duplicateRoute(page, name, shift) {
+  await fromMenu(page, name, 'Duplicate');
+  await fillPoint(page, shift, 'Shift');
+  await button(page, 'Duplicate').click();
+  await expect(dialog(page)).toBeHidden();
+}
+
+/** From the Project screen to the result of planning all of its runs. */
+export async function planTogether(page) {
+  await button(page, 'Plan together').click();
+  await button(page, /^Plan \d+ runs$/).click();
+}

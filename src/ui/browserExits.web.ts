@@ -13,16 +13,12 @@ export function useUnloadWarning(isOn: boolean): void {
 const backHandlers: (() => void)[] = [];
 
 // The router follows the browser's Back without asking the screens, so this listens ahead of it.
-window.addEventListener(
-  'popstate',
-  (event) => {
-    const handler = backHandlers.at(-1);
-    if (!handler) return;
-    event.stopImmediatePropagation();
-    handler();
-  },
-  { capture: true },
-);
+window.addEventListener('popstate', (event) => {
+  const handler = backHandlers.at(-1);
+  if (!handler) return;
+  event.stopImmediatePropagation();
+  handler();
+});
 
 /** Keeps the page where it is on the browser's Back, and calls `onBack` instead. The last to be switched on gets it. */
 export function useBrowserBack(isOn: boolean, onBack: () => void): void {
