@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { button, choose, dialog, expectScreen, field, group, tick, unfold } from './app';
+import { button, choose, dialog, expectScreen, field, group, row, tick, unfold } from './app';
 
 // Reads and drives Review, the shopping list, Prices and My fittings. Figures come back as the screen words them.
 
@@ -10,6 +10,14 @@ const each = async (locator, read) => Promise.all((await locator.all()).map(read
 /** From the 3D View. */
 export async function openReview(page) {
   await button(page, 'Review').click();
+  await expectScreen(page, 'Review');
+}
+
+/** From the Project screen, by the route's address, so that it is not solved again. */
+export async function reviewRoute(page, name) {
+  await row(page, name).click();
+  await page.waitForURL(/\/route\//);
+  await page.goto(`${page.url()}/review`);
   await expectScreen(page, 'Review');
 }
 

@@ -4,7 +4,8 @@ import { countLabel, FITTING_LABELS } from '../model/labels';
 import type { PipeType } from '../model/pipe';
 import type { Project } from '../model/project';
 import type { Route } from '../model/route';
-import type { Materials } from '../takeoff/materials';
+import { materialsOf, type Materials } from '../takeoff/materials';
+import { takeoffsOf } from '../takeoff/routeTakeoff';
 import { formatMoney, toMinorUnits } from './money';
 import { FITTING_PRICE_FIELDS, type PriceField } from './prices';
 
@@ -53,6 +54,12 @@ export function costLinesOf({ type, prices, pipeIn, fittings }: Materials, curre
     line('pipePerFt', 'Pipe', pipeIn / INCHES_PER_FOOT, 'ft'),
     ...fittings.map(({ kind, count }) => line(FITTING_PRICE_FIELDS[kind], FITTING_LABELS[kind], count, 'each')),
   ];
+}
+
+/** A bill's cost lines without its cutting plans, which are the slow part. */
+export function projectCostLines(project: Project): CostLine[] {
+  const materials = materialsOf(project, takeoffsOf(project, costedRoutes(project)));
+  return materials.flatMap((group) => costLinesOf(group, project.currency));
 }
 
 export function sumLines(lines: readonly CostLine[]): Total {

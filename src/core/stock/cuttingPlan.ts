@@ -30,7 +30,7 @@ export interface CuttingPlan {
 export function cuttingPlanOf({ takeoffs, prices, pipeIn }: Materials, unit: LengthUnit): CuttingPlan {
   const { kerfIn } = prices;
   const stockIn = stockLengthIn(prices);
-  const pieces = takeoffs.flatMap(({ route, pieces }) => pieces.map((piece) => ({ ...piece, route })));
+  const pieces = takeoffs.flatMap(({ route, pieces }) => pieces.map((piece) => ({ route, ...piece })));
   // There must be room whether a piece is cut exactly or as shown. One that rounds up past the stick is the whole stick.
   const roomFor = ({ cutIn }: Piece): number => Math.min(stockIn, Math.max(cutIn, roundedToTape(cutIn, unit)));
 
@@ -39,7 +39,7 @@ export function cuttingPlanOf({ takeoffs, prices, pipeIn }: Materials, unit: Len
     const placed = packed.map((piece) => {
       const startIn = usedIn;
       usedIn += roundedToTape(piece.cutIn, unit) + kerfIn;
-      return { ...piece, startIn };
+      return { startIn, ...piece };
     });
     return { pieces: placed, offcutIn: Math.max(0, roundedToTape(stockIn - usedIn, unit)) };
   });

@@ -1,4 +1,11 @@
-import { sumOf } from '../collections';
+import { groupBy, sumOf } from '../collections';
+import { EPSILON } from '../geometry/vector';
+
+export interface Stock {
+  length: number;
+  /** What one cut wastes. The last piece on a stick needs none where it reaches the end. */
+  kerf: number;
+}
 
 /** Pieces to pack, grouped into kinds of equal size, longest first. Sizes and capacity each include one kerf. */
 export interface Demand {
@@ -13,6 +20,15 @@ export type Pattern = readonly number[];
 /** Steps left to spend. Steps are counted, not timed, so that the same cuts always give the same plan. */
 export interface Budget {
   steps: number;
+}
+
+export function demandOf(lengths: readonly number[], stock: Stock): Demand {
+  const kinds = [...groupBy(lengths, (length) => length).values()].sort((a, b) => b[0] - a[0]);
+  return {
+    capacity: stock.length + stock.kerf + EPSILON,
+    sizes: kinds.map((alike) => alike[0] + stock.kerf),
+    counts: kinds.map((alike) => alike.length),
+  };
 }
 
 export function loadOf({ sizes }: Demand, pattern: Pattern): number {

@@ -1,21 +1,15 @@
-import { groupBy } from '../collections';
-import { EPSILON } from '../geometry/vector';
-import { loadOf, totalSizeOf, type Demand, type Pattern } from './demand';
+import { demandOf, loadOf, totalSizeOf, type Demand, type Pattern, type Stock } from './demand';
 import { fillSticks } from './fill';
 import { lowerBound } from './lowerBound';
 import { mixPatterns } from './patternMix';
 import { squeeze } from './squeeze';
 
+/** The budget of each search. A million steps take about 5 ms on Node. */
 const STEPS_PER_PIECE = 10_000;
 const MOST_STEPS = 2_000_000;
+/** Shared among all the sticks of a job. */
 const FILL_RETRIES = 60_000;
 const MOST_KINDS_FOR_LP = 45;
-
-export interface Stock {
-  length: number;
-  /** What one cut wastes. The last piece on a stick needs none where it reaches the end. */
-  kerf: number;
-}
 
 /**
  * Lays pieces out on as few sticks as a bounded search finds: the fullest stick first, and on each the longest piece
@@ -26,19 +20,17 @@ export function packSticks<Piece>(
   lengthOf: (piece: Piece) => number,
   stock: Stock,
 ): Piece[][] {
-  const kinds = [...groupBy(pieces, lengthOf)].sort(([a], [b]) => b - a);
-  if (kinds.some(([length]) => !(length > 0 && length <= stock.length)))
+  const longestFirst = pieces.map((piece) => ({ piece, length: lengthOf(piece) })).sort((a, b) => b.length - a.length);
+  const lengths = longestFirst.map(({ length }) => length);
+  if (!lengths.every((length) => length > 0 && length <= stock.length))
     throw new RangeError('Each piece must be longer than zero, and no longer than a stick.');
-  const demand = {
-    capacity: stock.length + stock.kerf + EPSILON,
-    sizes: kinds.map(([length]) => length + stock.kerf),
-    counts: kinds.map(([, alike]) => alike.length),
-  };
-  const dealt = kinds.map(() => 0);
+  const demand = demandOf(lengths, stock);
+  let earlier = 0;
+  const nextOfKind = demand.counts.map((count) => (earlier += count) - count);
   return fewestPatterns(demand, Math.min(MOST_STEPS, STEPS_PER_PIECE * pieces.length))
     .map((pattern) => ({ pattern: [...pattern].sort((a, b) => a - b), load: loadOf(demand, pattern) }))
     .sort((a, b) => b.load - a.load)
-    .map(({ pattern }) => pattern.map((kind) => kinds[kind][1][dealt[kind]++]));
+    .map(({ pattern }) => pattern.map((kind) => longestFirst[nextOfKind[kind]++].piece));
 }
 
 function fewestPatterns(demand: Demand, steps: number): Pattern[] {

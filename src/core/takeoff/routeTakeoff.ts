@@ -51,16 +51,23 @@ export function takeoffOf(project: Pick<Project, 'prices' | 'customFittings'>, r
     const ownSeats = seats.filter((seat) => seat.leg === leg);
     const stretches = stretchesOf(run, leg, ownSeats, stockIn);
     return {
-      ...leg,
       stretches,
       pieces: stretches.flatMap(({ pieces }) => pieces),
       fittings: fittingsOn(run, leg, ownSeats, stretches),
       rollingOffset: rollingOffsetOf(leg, run.legs[leg.index - 1]),
+      // Last, because V8 is several times slower at adding properties after a spread.
+      ...leg,
     };
   });
 
   return {
-    ...{ route, run, type, origin, stockIn, segments, misfits },
+    route,
+    run,
+    type,
+    origin,
+    stockIn,
+    segments,
+    misfits,
     dimensions: solution.dimensions,
     isEstimate: origin.kind === 'ESTIMATE',
     pieces: segments.flatMap(({ pieces }) => pieces),

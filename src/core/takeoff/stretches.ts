@@ -29,32 +29,32 @@ export function stretchesOf(run: Run, leg: Leg, seats: readonly Seat[], stockIn:
   const { couplingGapIn } = run.pipe;
   const straights = straightsOf(run, leg);
   const stops = [
-    { ...leg.joints[0], atIn: 0, straightIn: straights[0] },
-    ...seats.map(({ fitting, offsetIn }) => ({ ...inlineJoint(fitting), atIn: offsetIn, straightIn: 0 })),
-    { ...leg.joints[1], atIn: leg.ctcIn, straightIn: straights[1] },
+    { joint: leg.joints[0], atIn: 0, straightIn: straights[0] },
+    ...seats.map(({ fitting, offsetIn }) => ({ joint: inlineJoint(fitting), atIn: offsetIn, straightIn: 0 })),
+    { joint: leg.joints[1], atIn: leg.ctcIn, straightIn: straights[1] },
   ];
   let pieceCount = 0;
 
   return stops.slice(1).map((last, index) => {
     const first = stops[index];
     const ctcIn = last.atIn - first.atIn;
-    const cuts = splitToStock(cutBetween(first, last, ctcIn), stockIn, run.pipe);
+    const cuts = splitToStock(cutBetween(first.joint, last.joint, ctcIn), stockIn, run.pipe);
     // Whole sticks go toward the end that asks for straight pipe, which keeps couplings away from it.
     if (last.straightIn > first.straightIn) cuts.reverse();
 
     const isWholeSegment = seats.length === 0 && cuts.length === 1;
     const pieces: Piece[] = [];
-    let offsetIn = first.atIn - totalOf(first.terms);
+    let offsetIn = first.atIn - totalOf(first.joint.terms);
     for (const cutIn of cuts) {
       const tag = `${leg.index + 1}${isWholeSegment ? '' : letters(pieceCount++)}`;
       pieces.push({ tag, segmentIndex: leg.index, cutIn, offsetIn });
       offsetIn += cutIn + couplingGapIn;
     }
 
-    const terms = [{ label: 'Center to center', inches: ctcIn }, ...first.terms, ...last.terms];
+    const terms = [{ label: 'Center to center', inches: ctcIn }, ...first.joint.terms, ...last.joint.terms];
     const gapCount = cuts.length - 1;
     if (gapCount > 0) terms.push({ label: countLabel(gapCount, 'coupling gap'), inches: -gapCount * couplingGapIn });
-    return { title: `${first.name} to ${last.name}`, terms, pieces };
+    return { title: `${first.joint.name} to ${last.joint.name}`, terms, pieces };
   });
 }
 

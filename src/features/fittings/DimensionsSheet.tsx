@@ -55,7 +55,7 @@ export function DimensionsSheet({ project, type, onSaved, onClose }: Props): Rea
 
   // A length in error takes the focus by itself. The box, at the foot of the page, has to be brought into view.
   function showBox({ isChecked, ...lengthErrors }: FieldErrors): void {
-    if (isChecked && Object.keys(lengthErrors).length === 0) scroller.current?.scrollToEnd();
+    if (isChecked && Object.keys(lengthErrors).length === 0) scroller.current?.scrollToEnd({ animated: false });
   }
 
   async function storeUnlessDoubted(entered: PipeDimensions): Promise<void> {
@@ -77,6 +77,7 @@ export function DimensionsSheet({ project, type, onSaved, onClose }: Props): Rea
       title="Fitting dimensions"
       subtitle={pipeTypeLabel(type)}
       footer={footer}
+      scrollRef={scroller}
       hasUnsavedInput={formState.isDirty}
       onClose={onClose}
     >

@@ -4,9 +4,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useMemo, type ReactNode } from 'react';
 
 import { countLabel } from '@/core/model/labels';
-import { costedRoutes, costLinesOf, coverageText, sumLines } from '@/core/pricing/cost';
-import { materialsOf } from '@/core/takeoff/materials';
-import { takeoffsOf } from '@/core/takeoff/routeTakeoff';
+import { coverageText, projectCostLines, sumLines } from '@/core/pricing/cost';
 import type { ProjectProps } from '@/features/projects/withProject';
 import { projectPath } from '@/features/shell/paths';
 import { ListRow } from '@/ui/ListRow';
@@ -16,12 +14,8 @@ import { Section } from '@/ui/Section';
 import { openPrice } from './priceLink';
 import { TotalFigure } from './TotalFigure';
 
-/** It needs no cutting plan, which is the slow part of a bill. The shopping list has the cost of whole sticks. */
 export function ProjectCost({ project }: ProjectProps): ReactNode {
-  const lines = useMemo(() => {
-    const materials = materialsOf(project, takeoffsOf(project, costedRoutes(project)));
-    return materials.flatMap((group) => costLinesOf(group, project.currency));
-  }, [project]);
+  const lines = useMemo(() => projectCostLines(project), [project]);
   const missing = lines.filter(({ unitPrice }) => unitPrice === null);
   return (
     <Section title="Cost">
