@@ -12,6 +12,8 @@ async function addServiceWorker(folder: string): Promise<void> {
     maximumFileSizeToCacheInBytes: 20_000_000,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     navigateFallback: '/index.html',
+    // A page loads all that it needs as it starts, so a new release can replace the cache under it and run next time.
+    skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,

@@ -34,14 +34,14 @@ export function useFormats(): Format[] {
     },
     {
       title: 'CSV',
-      detail: 'Cuts and materials, for a spreadsheet',
+      detail: 'Lists for a spreadsheet',
       icon: Table,
       send: (request, withCost) =>
         saveFile({ stem: fileStem(namesOf(request), 'takeoff'), extension: 'csv' }, writeCsv(request, { withCost })),
     },
     {
       title: 'DXF',
-      detail: 'Pipe and obstacles in 3D, for CAD',
+      detail: 'A 3D model for CAD',
       icon: Box,
       send: (request) => saveFile({ stem: fileStem(namesOf(request), 'model'), extension: 'dxf' }, writeDxf(request)),
     },
