@@ -4,7 +4,6 @@ import { button, group } from './app';
 
 // Drives the 3D canvas with real input, and reads the camera back from what is drawn. Points are `[x, y]` on the page.
 
-const UNITS_PER_PIXEL = 10;
 const STEPS = 12;
 
 export const canvas = (page) => page.getByTestId('canvas').filter({ visible: true }).last();

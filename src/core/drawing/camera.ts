@@ -64,7 +64,7 @@ export function cameraBetween(from: Camera, to: Camera, share: number): Camera {
 /** Frames the points, with room for their labels, above whatever covers the bottom `coveredPx` of the picture. */
 export function framing(points: readonly Vec3[], angle: ViewAngle, viewport: Viewport, coveredPx: number): Camera {
   const open = { width: viewport.width, height: Math.max(viewport.height - coveredPx, viewport.height / 3) };
-  const margin = clamp(Math.min(open.width, open.height) * 0.18 - 34, 22, 90);
+  const margin = clamp(Math.min(open.width, open.height) * 0.12 - 14, 22, 80);
   const camera = fitCamera(points, angle, open, margin);
   const closest = MOST_CLOSE_UP * fitCamera(points, QUICK_VIEWS.Corner, open, margin).scale;
   return shifted({ ...camera, scale: Math.min(camera.scale, closest) }, [0, (viewport.height - open.height) / 2, 0]);

@@ -37,9 +37,7 @@ function lightFaces(sheet: Sheet, slot: number, corners: Corners, isSeam: boolea
 
 function drawWhole(sheet: Sheet, slot: number, seen: SeenBox, tint: Tint, countInView: number): void {
   const corners = cornersOf(seen);
-  const rim = rimPath(corners);
-  draw(sheet, `${tint}-faces-${slot}`, rim);
-  draw(sheet, `${tint}-edges-${slot}`, rim + nearEdgesPath(corners));
+  draw(sheet, `${tint}-${slot}`, rimPath(corners) + nearEdgesPath(corners));
   if (countInView <= MOST_WITH_LIGHTING) lightFaces(sheet, slot, corners, false);
   if (countInView <= CROWD) draw(sheet, 'hiddenEdges', farEdgesPath(corners, seen));
 }
@@ -47,7 +45,7 @@ function drawWhole(sheet: Sheet, slot: number, seen: SeenBox, tint: Tint, countI
 function drawCarved(sheet: Sheet, slot: number, carving: Carving, tint: Tint, projection: Projection): SeenBox[] {
   const pieces = carving.pieces.map((piece) => seenBox(projection, piece, 0));
   for (const corners of pieces.map(cornersOf)) {
-    draw(sheet, `${tint}-faces-${slot}`, rimPath(corners));
+    draw(sheet, `${tint}-pieces-${slot}`, rimPath(corners));
     lightFaces(sheet, slot, corners, false);
   }
   for (const seam of carving.seams) lightFaces(sheet, slot, cornersOf(seenBox(projection, seam, 0)), true);
@@ -55,7 +53,7 @@ function drawCarved(sheet: Sheet, slot: number, carving: Carving, tint: Tint, pr
     const middle = pointBetween(edge[0], edge[1], 0.5);
     const isHidden = carving.pieces.some((piece) => hides(piece, middle, projection.toward));
     const path = linePath(edge.map((end) => projectPoint(projection, end)));
-    draw(sheet, isHidden ? 'hiddenEdges' : `${tint}-edges-${slot}`, path);
+    draw(sheet, isHidden ? 'hiddenEdges' : `${tint}-${slot}`, path);
   }
   for (const bore of carving.bores)
     draw(sheet, 'bores', discPath(seenRing(projection, bore, bore.radius * projection.scale)));

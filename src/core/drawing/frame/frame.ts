@@ -14,7 +14,7 @@ import { draw, type Layer, type Sheet } from './sheet';
 
 const MOST_SHADOWS = 12;
 
-export interface Frame {
+interface Frame {
   readonly sheet: Sheet;
   readonly slotsNeeded: number;
 }

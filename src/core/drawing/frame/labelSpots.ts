@@ -10,6 +10,7 @@ const SHARES_ALONG = [0.5, 0.3, 0.7];
 const EIGHTH_TURNS = [0, 1, -1, 2, -2, 3, -3, 4];
 const GAPS_PX = [10, 30];
 const SMALLEST_EXTENT_PX = 8;
+const SHORTEST_MEASURED_PX = 10;
 
 export interface Spot {
   /** The point that the label names. */
@@ -24,7 +25,7 @@ export function spotsFor(label: Label, size: Viewport, projection: Projection): 
   const span = spanInside(from, to, { left: 0, top: 0, right: projection.width, bottom: projection.height });
   const isPoint = pixelDistance(from, to) < SMALLEST_EXTENT_PX;
   // A length beside a pipe that is seen end on would be taken for its neighbor's.
-  if (!span || (isPoint && label.kind === 'length')) return [];
+  if (!span || (label.kind === 'length' && pixelDistance(from, to) < SHORTEST_MEASURED_PX)) return [];
   if ((label.extentIn ?? Infinity) * projection.scale < SMALLEST_EXTENT_PX) return [];
   const feet = SHARES_ALONG.map((share) => pixelBetween(from, to, mix(span[0], span[1], share)));
   if (label.radius === null)

@@ -9,6 +9,7 @@ import { outlineOf, seenRing, type SeenRing } from './solids';
 
 const THINNEST_RADIUS_PX = { foreground: 3, background: 1.8 };
 const LEAST_LIP_PX = 1;
+const SHORTEST_PX = 0.75;
 
 /** A solid, or half of a long one, as it lies in the picture. */
 export interface Piece {
@@ -36,6 +37,10 @@ export function backgroundRadiusPx(radiusIn: number, scale: number): number {
 
 export function pointBetween(from: Vec3, to: Vec3, share: number): Vec3 {
   return [mix(from[0], to[0], share), mix(from[1], to[1], share), mix(from[2], to[2], share)];
+}
+
+function lengthPx(from: SeenRing, to: SeenRing): number {
+  return Math.hypot(pixelDistance(from.center, to.center), to.center[2] - from.center[2]);
 }
 
 function pieceOf(
@@ -86,7 +91,9 @@ export function piecesOf(pipework: Pipework, projection: Projection, selectedSeg
   for (const solid of solids) {
     const finish = pipework.isSubject && solid.segmentIndex === selectedSegment ? 'selected' : solid.finish;
     const rings = solid.rings.map((ring) => seenRing(projection, ring, radiusPx(ring.radius / pipework.radius)));
-    pieces.push(...splitPieces(solid, finish, rings, pieces[pieces.length - 1] ?? null));
+    // From far off, pipe is drawn much too thick, and a short piece of it would be a mere washer.
+    const isSpeck = rings.length === 2 && lengthPx(rings[0], rings[1]) < SHORTEST_PX;
+    if (!isSpeck) pieces.push(...splitPieces(solid, finish, rings, pieces[pieces.length - 1] ?? null));
   }
   return pieces.filter(({ bounds }) => isInView(bounds, projection));
 }

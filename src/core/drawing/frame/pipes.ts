@@ -12,6 +12,10 @@ import { draw, type Sheet } from './sheet';
 import { discPath, shadingOf } from './solids';
 import { veilPath } from './veil';
 
+// Radii under these are too small for the touch to show.
+const SHADED_FROM_PX = 2.9;
+const RIMMED_FROM_PX = 4.5;
+
 /** A flat band along each segment: a shadow, a shell, or a run that is too far off to need its fittings. */
 export function bandsPath(corners: readonly Vec3[], radiusPx: number, projection: Projection): string {
   const points = corners.map((corner) => projectPoint(projection, corner));
@@ -39,8 +43,8 @@ function bodyPath({ rings, outline, isHalf }: Piece): string {
   const last = rings[rings.length - 1];
   return (
     (isHalf ? linePath(outline) : polygonPath(outline)) +
-    (first.axis[2] * first.radius < -1 && first.radius > 4 ? discPath(first) : '') +
-    (last.axis[2] * last.radius > 1 && last.radius > 4 ? discPath(last) : '')
+    (first.axis[2] * first.radius < -1 && first.radius >= RIMMED_FROM_PX ? discPath(first) : '') +
+    (last.axis[2] * last.radius > 1 && last.radius >= RIMMED_FROM_PX ? discPath(last) : '')
   );
 }
 
@@ -61,11 +65,12 @@ export function drawPipes(
     const nearby = boxes.filter((box) => rectsOverlap(bounds, box.bounds));
     for (const piece of pieces) {
       const slot = Math.min(depths[index++], slotCount - 1);
-      const { shade, shine } = shadingOf(piece.rings);
       draw(sheet, `${piece.finish}-${slot}`, bodyPath(piece));
+      if (piece.finish !== 'selected') draw(sheet, `veil-${slot}`, veilPath(piece, nearby, projection.toward));
+      if (piece.rings[0].radius < SHADED_FROM_PX) continue;
+      const { shade, shine } = shadingOf(piece.rings);
       draw(sheet, `shade-${slot}`, shade);
       draw(sheet, `shine-${slot}`, shine);
-      draw(sheet, `veil-${slot}`, piece.finish === 'selected' ? '' : veilPath(piece, nearby, projection.toward));
     }
   }
   return Math.max(-1, ...depths) + 1;

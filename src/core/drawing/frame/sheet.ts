@@ -20,7 +20,7 @@ export type Layer =
   | 'shells'
   | 'pipeShells'
   | 'hiddenEdges'
-  | `${`${Tint}-faces` | `${Tint}-edges` | 'litFaces' | 'shadedFaces'}-${Slot}`
+  | `${Tint | `${Tint}-pieces` | 'litFaces' | 'shadedFaces'}-${Slot}`
   | 'bores'
   | 'rollingBoxes'
   | 'faultGlow'

@@ -9,6 +9,8 @@ import { clamp, heading, pixelDistance, stepFrom } from './plane';
 const LIGHT: Pixel = [-0.6, -0.8];
 /** Keeps a heading just short of square to a pipe, so that it tells the pipe's two ends apart. */
 const HAIR = 1e-4;
+/** On thinner pipe, the shade along the lit edge is too fine to see. */
+const BOTH_EDGES_FROM_PX = 5;
 
 /** A ring as the viewer sees it, in pixels. */
 export interface SeenRing {
@@ -67,7 +69,12 @@ function surfacePoint({ center, axis, radius }: SeenRing, way: Pixel, across: nu
   return stepFrom(center, way, -axis[2] * radius * Math.sqrt(1 - across * across), across * radius);
 }
 
-/** The two borders of a stripe across a pipe, given how far its right side is turned to the light, from −1 to 1. */
+/** How far the right side of a pipe is turned to the light, from −1 to 1. */
+function litOf(way: Pixel): number {
+  return way[0] * LIGHT[1] - way[1] * LIGHT[0];
+}
+
+/** The two borders of a stripe, across the pipe. */
 type Stripe = (lit: number) => readonly [number, number];
 
 function stripePath(rings: readonly SeenRing[], ways: readonly Pixel[], stripe: Stripe): string {
@@ -76,7 +83,7 @@ function stripePath(rings: readonly SeenRing[], ways: readonly Pixel[], stripe: 
   const right: Pixel[] = [];
   for (let index = 0; index < rings.length; index++) {
     const way = ways[index];
-    const borders = stripe(way[0] * LIGHT[1] - way[1] * LIGHT[0]);
+    const borders = stripe(litOf(way));
     const isLast = index === rings.length - 1;
     left.push(surfacePoint(rings[index], way, borders[0]));
     // At either end the stripe follows the curve of the ring.
@@ -101,10 +108,12 @@ export function shadingOf(rings: readonly SeenRing[]): { shade: string; shine: s
     ({ axis }) => axis[0] * nearWay[0] + axis[1] * nearWay[1] > -0.01 || Math.abs(axis[2]) < 0.8,
   );
   const ways = shown.map(wayOf);
+  const isLitOnRight = litOf(nearWay) > 0;
+  const hasBothEdges = first.radius >= BOTH_EDGES_FROM_PX;
   return {
     shade:
-      stripePath(shown, ways, (lit) => [-1, -0.62 + 0.36 * lit]) +
-      stripePath(shown, ways, (lit) => [0.62 + 0.36 * lit, 1]),
+      (hasBothEdges || isLitOnRight ? stripePath(shown, ways, (lit) => [-1, -0.62 + 0.36 * lit]) : '') +
+      (hasBothEdges || !isLitOnRight ? stripePath(shown, ways, (lit) => [0.62 + 0.36 * lit, 1]) : ''),
     shine: stripePath(shown, ways, (lit) => [0.45 * lit - 0.17, 0.45 * lit + 0.17]),
   };
 }

@@ -14,7 +14,7 @@ export const STUB_IN = 6;
 const UNSIZED = { outsideDiaIn: 1, socketDepthIn: 0.75 };
 
 const SMALLEST_SOCKET_PX = 2.5;
-const SMALLEST_STICK_PX = 30;
+const SMALLEST_STICK_PX = 50;
 
 /** The pipe as the route now describes it, which a stale solution may not match. */
 export function pipeSizeOf(project: Project, { material, size }: Route): typeof UNSIZED {

@@ -30,8 +30,8 @@ const Tag = memo(function Tag({ id, kind, text, layout, sizes }: TagProps): Reac
   const styles = useStyles();
   const place = useAnimatedStyle(() => {
     const rect = layout.get().rects[id];
-    const transform = [{ translateX: Math.round(rect?.left ?? 0) }, { translateY: Math.round(rect?.top ?? 0) }];
-    return { opacity: rect ? 1 : 0, transform };
+    if (!rect) return { opacity: 0 };
+    return { opacity: 1, transform: [{ translateX: Math.round(rect.left) }, { translateY: Math.round(rect.top) }] };
   });
 
   function measure({ nativeEvent }: LayoutChangeEvent): void {

@@ -8,7 +8,7 @@ import { AXIS_NAMES } from '@/core/geometry/vector';
 import type { DrawingColors } from '@/ui/drawingColors';
 import type { Colors } from '@/ui/theme';
 
-type PaintedLayer = [Layer, PathProps];
+export type PaintedLayer = [Layer, PathProps];
 
 function line(stroke: string, widthPx: number, strokeOpacity = 1): PathProps {
   return { stroke, strokeWidth: widthPx * UNITS_PER_PIXEL, strokeOpacity };
@@ -57,11 +57,14 @@ function obstacleLayers({ model, hasShells }: Scenery, inks: DrawingColors, colo
       ? line(stroke, 2)
       : line(stroke, 1, model.blocks.length > CROWD ? 0.45 : 0.9);
   };
+  const faceOf = (tint: Tint): PathProps => wash(inks.obstacles[tint].fill, 0.62);
+  const carved = new Set(model.blocks.flatMap(({ tint, carving }) => (carving ? [tint] : [])));
+  // The light and shade go under the tint, whose path then carries the edges too.
   const slotLayers = (slot: number): PaintedLayer[] => [
-    ...tints.map((tint): PaintedLayer => [`${tint}-faces-${slot}`, wash(inks.obstacles[tint].fill, 0.62)]),
     [`litFaces-${slot}`, wash(inks.litFace)],
-    [`shadedFaces-${slot}`, wash(inks.shadow)],
-    ...tints.map((tint): PaintedLayer => [`${tint}-edges-${slot}`, edgeOf(tint)]),
+    [`shadedFaces-${slot}`, wash(inks.shadedFace)],
+    ...[...carved].map((tint): PaintedLayer => [`${tint}-pieces-${slot}`, faceOf(tint)]),
+    ...tints.map((tint): PaintedLayer => [`${tint}-${slot}`, { ...faceOf(tint), ...edgeOf(tint) }]),
   ];
   const hasBores = model.blocks.some(({ carving }) => carving?.bores.length);
   return [

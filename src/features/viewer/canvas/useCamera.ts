@@ -1,12 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import {
-  Easing,
-  ReduceMotion,
-  useDerivedValue,
-  useSharedValue,
-  withTiming,
-  type DerivedValue,
-} from 'react-native-reanimated';
+import { Easing, useDerivedValue, useSharedValue, withTiming, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { afterMove, cameraBetween, framing, shifted, type Move } from '@/core/drawing/camera';
@@ -26,7 +19,7 @@ import { useStable } from './useStable';
 
 const GLIDE = { duration: 380, easing: Easing.out(Easing.cubic) };
 /** A camera that has not moved for this long is at rest. */
-const PAUSE = { duration: 150, reduceMotion: ReduceMotion.Never };
+const PAUSE_MS = 150;
 
 const UNPLACED: Camera = { ...QUICK_VIEWS.Corner, target: ORIGIN, scale: 0 };
 const UNMEASURED: Viewport = { width: 0, height: 0 };
@@ -55,6 +48,8 @@ export function useCamera(model: SiteModel, measured: Viewport | null, coveredPx
   const framed = useStable(model.framed);
   const [resting, setResting] = useState<Camera | null>(null);
   const flight = useSharedValue({ from: UNPLACED, to: UNPLACED });
+  /** Where the camera is headed. */
+  const goal = useSharedValue(UNPLACED);
   const progress = useSharedValue(1);
   /** The user has neither zoomed nor panned since the last fit, so the framing is still the app's to keep. */
   const isFitted = useSharedValue(true);
@@ -64,20 +59,30 @@ export function useCamera(model: SiteModel, measured: Viewport | null, coveredPx
   const { fly, fit } = useMemo(() => {
     const fly = (to: Camera, glides: boolean): void => {
       'worklet';
-      flight.set({ from: glides ? camera.get() : to, to });
-      progress.set(0);
-      progress.set(withTiming(1, glides ? GLIDE : PAUSE, (hasLanded) => hasLanded && scheduleOnRN(setResting, to)));
+      const isStillTheGoal = (): boolean => goal.get() === to;
+      goal.set(to);
+      setTimeout(() => isStillTheGoal() && scheduleOnRN(setResting, to), glides ? GLIDE.duration : PAUSE_MS);
+      if (glides) {
+        flight.set({ from: camera.get(), to });
+        progress.set(0);
+        progress.set(withTiming(1, GLIDE));
+      } else {
+        // Two fingers send several events a frame, and only the last is worth drawing.
+        requestAnimationFrame(() => isStillTheGoal() && flight.set({ from: to, to }));
+      }
     };
     const fit = (angle: ViewAngle | null): void => {
       'worklet';
-      const isPlaced = flight.get().to.scale > 0;
-      const to = framing(framed, angle ?? flight.get().to, viewport, coveredPx);
+      const isPlaced = goal.get().scale > 0;
+      const to = framing(framed, angle ?? goal.get(), viewport, coveredPx);
       isFitted.set(true);
-      fly(to, isPlaced);
-      if (!isPlaced) scheduleOnRN(setResting, to);
+      if (isPlaced) return fly(to, true);
+      goal.set(to);
+      flight.set({ from: to, to });
+      scheduleOnRN(setResting, to);
     };
     return { fly, fit };
-  }, [camera, coveredPx, flight, framed, isFitted, progress, viewport]);
+  }, [camera, coveredPx, flight, framed, goal, isFitted, progress, viewport]);
 
   const controls = useMemo((): CameraControls => {
     const make =
@@ -85,14 +90,14 @@ export function useCamera(model: SiteModel, measured: Viewport | null, coveredPx
       (move: Move): void => {
         'worklet';
         if (!('turn' in move)) isFitted.set(false);
-        fly(afterMove(flight.get().to, move, viewport), glides);
+        fly(afterMove(goal.get(), move, viewport), glides);
       };
     const takeHold = (): void => {
       'worklet';
       fly(shifted(camera.get(), [0, 0, isFitted.get() ? 0 : pivotNearness(model, projection.get())]), false);
     };
     return { move: make(false), glide: make(true), takeHold, fit };
-  }, [camera, fit, flight, fly, isFitted, model, projection, viewport]);
+  }, [camera, fit, fly, goal, isFitted, model, projection, viewport]);
 
   // A changed subject is always framed anew. A changed picture size is, unless the user has chosen a framing.
   useEffect(() => isFitted.set(true), [framed, isFitted]);
