@@ -16,7 +16,13 @@ export function Layer({ children, ...modal }: ModalProps): ReactNode {
   // react-native-web takes the role from a modal that another covers, but leaves it for screen readers to find.
   const isHidden = Platform.OS === 'web' && coverCount > 0;
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-hidden={isHidden || undefined} {...modal}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-hidden={isHidden || undefined}
+      {...modal}
+    >
       <CoverContext value={countCovers}>{children}</CoverContext>
     </Modal>
   );

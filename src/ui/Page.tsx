@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header, type HeaderProps } from './Header';
@@ -35,6 +35,9 @@ export function Page(props: PageProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
   useImperativeHandle(scrollRef, () => scroller.current as ScrollView);
   const keypad = usePageKeypad(scroller);
+  const isOnItsSide = useIsPhoneOnItsSide();
+  const keys = keypad.target && <Keypad target={keypad.target} />;
+  const keypadPlace = keys && (isOnItsSide ? 'beside' : 'below');
   const content = <KeypadHostContext value={keypad.host}>{children}</KeypadHostContext>;
   return (
     <KeyboardAvoidingView
@@ -62,19 +65,26 @@ export function Page(props: PageProps): ReactNode {
           <View style={measure}>
             <ToastOutlet style={styles.toast} />
           </View>
-          <View style={[Boolean(footer) && styles.footer, !keypad.target && { paddingBottom: insets.bottom }]}>
+          <View style={[Boolean(footer) && styles.footer, keypadPlace !== 'below' && { paddingBottom: insets.bottom }]}>
             {Boolean(footer) && (
               <Row wrap style={[measure, styles.actions]}>
                 {footer}
               </Row>
             )}
           </View>
-          {keypad.target && <Keypad target={keypad.target} />}
+          {keypadPlace === 'below' && keys}
         </View>
         {isSplit && <View style={styles.sidePicture}>{picture}</View>}
+        {keypadPlace === 'beside' && <View style={styles.sideKeypad}>{keys}</View>}
       </View>
     </KeyboardAvoidingView>
   );
+}
+
+/** It has room for the keypad only beside the page. */
+function useIsPhoneOnItsSide(): boolean {
+  const { width, height } = useWindowDimensions();
+  return height < 500 && width > 600;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -92,6 +102,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.canvas,
   },
   sidePicture: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.rule, backgroundColor: colors.canvas },
+  sideKeypad: { width: 350, justifyContent: 'flex-end', borderLeftWidth: 1, borderLeftColor: colors.rule },
   toast: { marginHorizontal: SPACE.md, marginVertical: SPACE.sm },
   footer: { borderTopWidth: 1, borderTopColor: colors.rule, backgroundColor: colors.panel },
   actions: { padding: SPACE.md },

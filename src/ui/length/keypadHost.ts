@@ -5,6 +5,7 @@ import type { LengthKey } from '@/core/lengths/keys';
 
 import { requiredContext } from '../requiredContext';
 import { scrollIntoView } from '../scrollIntoView';
+import { textScale } from '../textStyles';
 
 /** Room for a field's label above it, and for the start of a message below. */
 const REVEAL_MARGIN = 36;
@@ -70,8 +71,8 @@ export function usePageKeypad(scroller: RefObject<ScrollView | null>): PageKeypa
   }, []);
 
   const revealField = useCallback(() => {
-    if (input && scroller.current) scrollIntoView(input, scroller.current, REVEAL_MARGIN);
-  }, [input, scroller]);
+    if (target && scroller.current) scrollIntoView(target.input, scroller.current, REVEAL_MARGIN * textScale());
+  }, [target, scroller]);
 
   useEffect(revealField, [revealField]);
 

@@ -15,7 +15,6 @@ export function ModeChoice({ mode, send }: { mode: TapeMode; send: Wizard['send'
     <Choice
       label="Mode"
       hint={HINTS[mode]}
-      columns={2}
       options={TAPE_MODES}
       labelOf={(option) => option}
       value={mode}
