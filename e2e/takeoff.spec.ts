@@ -1,7 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { aProject, aRoute, solvedAlong } from '@test/builders';
 
+import { expectAccessible } from './support/access';
 import { addRoute, backToProject, button, createProject, dialog, expectScreen, group, solve } from './support/app';
 import { exportCsv, exportDxf, exportPdf, printedHtml, readAsPdf } from './support/exports';
 import { openProject } from './support/files';
@@ -126,7 +126,7 @@ test('a large job with long names breaks cleanly into numbered sheets, and says 
 
   await button(page, 'Export').click();
   await expect(dialog(page)).toContainText('Leaves out 1 route“Spare” has no path yet.');
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
   await page.keyboard.press('Escape');
 
   const html = await printedHtml(page);
