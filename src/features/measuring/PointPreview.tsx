@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { Vec3 } from '@/core/geometry/vector';
 import type { Project } from '@/core/model/project';
@@ -11,8 +11,5 @@ interface Props {
 }
 
 export function PointPreview({ project, label, point }: Props): ReactNode {
-  const [x, y, z] = point ?? [NaN, NaN, NaN];
-  // A new marker redraws the site, so there is one only when a coordinate has changed.
-  const marker = useMemo(() => (Number.isNaN(x) ? null : { point: [x, y, z] as const, label }), [x, y, z, label]);
-  return <SitePreview project={project} marker={marker} />;
+  return <SitePreview project={project} marker={point && { point, label }} />;
 }
