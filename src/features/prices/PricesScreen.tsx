@@ -81,7 +81,6 @@ export function PricesScreen({ project }: ProjectProps): ReactNode {
       <Section title="Other pipe">
         <Choice
           label="Material"
-          columns={2}
           options={MATERIALS}
           labelOf={(option) => MATERIAL_LABELS[option]}
           value={material}

@@ -41,7 +41,7 @@ export function ReviewScreen({ project, route }: RouteProps): ReactNode {
       picture={<SitePreview project={project} routeId={route.id} selectedSegment={selected} onSelectSegment={select} />}
       footer={
         <>
-          <ExportButton project={project} route={route} />
+          <ExportButton grow project={project} route={route} />
           <Button grow variant="primary" icon={ListChecks} label="Cut checklist" onPress={openChecklist} />
         </>
       }

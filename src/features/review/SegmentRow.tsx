@@ -58,7 +58,15 @@ export function SegmentRow({ ref, segment, isEstimate, isSelected, onPress }: Pr
               </Text>
             </>
           }
-          centerToCenter={<Text testID="ctc">{format(ctcIn)}</Text>}
+          centerToCenter={
+            <>
+              <Text testID="ctc">{format(ctcIn)}</Text>
+              {/* Under large text the columns stack, and this length must still not pass for a cut. */}
+              <Text variant="caption" tone="muted">
+                c-c
+              </Text>
+            </>
+          }
           cut={pieces.map(({ tag }, place) => (
             <Row key={tag} gap="xs" align="baseline">
               {pieces.length > 1 && (

@@ -40,7 +40,7 @@ export function SegmentTable({ takeoff: { route, segments, isEstimate }, scrolle
         <SegmentColumns
           index={heading('#')}
           direction={heading('Direction')}
-          centerToCenter={heading('C to C')}
+          centerToCenter={heading('Centers')}
           cut={heading('Cut')}
         />
         {segments.map((segment, index) => (
@@ -54,7 +54,7 @@ export function SegmentTable({ takeoff: { route, segments, isEstimate }, scrolle
           />
         ))}
       </List>
-      <FieldNote hint="C to C is center to center. Tap a row for its arithmetic." />
+      <FieldNote hint="Tap a row for its arithmetic. c-c is center to center." />
     </Section>
   );
 }

@@ -23,7 +23,6 @@ type Props = ProjectProps & { group: BillGroup };
 /** What to buy in one material and size, and how its routes share the sticks. */
 export function ShoppingGroup({ project, group }: Props): ReactNode {
   const { unit } = useLengths();
-  const routeCount = group.takeoffs.length;
   return (
     <Section title={pipeTypeLabel(group.type)}>
       <PipeTotals group={group} />
@@ -33,16 +32,7 @@ export function ShoppingGroup({ project, group }: Props): ReactNode {
         ))}
       </List>
       <FieldNote hint={hangerSpacingText(group.prices, unit)} />
-      <Fold
-        title="Cutting plan"
-        summary={
-          routeCount > 1
-            ? `${countLabel(routeCount, 'route')} share these sticks. Cut apart, they may need more.`
-            : undefined
-        }
-      >
-        <PooledPlan project={project} group={group} />
-      </Fold>
+      <PooledPlan project={project} group={group} />
     </Section>
   );
 }
@@ -67,8 +57,16 @@ function PooledPlan({ project, group }: Props): ReactNode {
       />
     );
   }
+  const routeCount = group.takeoffs.length;
   return (
-    <>
+    <Fold
+      title="Cutting plan"
+      summary={
+        routeCount > 1
+          ? `${countLabel(routeCount, 'route')} share these sticks. Cut apart, they may need more.`
+          : undefined
+      }
+    >
       {group.isEstimate && (
         <Notice
           mood="warning"
@@ -76,6 +74,6 @@ function PooledPlan({ project, group }: Props): ReactNode {
         />
       )}
       <StickList namesRoutes group={group} />
-    </>
+    </Fold>
   );
 }
