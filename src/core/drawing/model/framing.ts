@@ -29,14 +29,21 @@ export function inContext(box: Box): Box {
   return boxEnlarged(box, Math.max(SURROUNDINGS_IN / 2, distance(box.min, box.max) / 12));
 }
 
-/** The boxes with the floor under them, unless that is so far down that they would shrink to a speck. */
-export function withFloorBelow(boxes: readonly Box[], floorZ: number): Box[] {
+/** A route with the floor under it, unless that is so far down that the route would shrink to a speck. */
+export function routeFrame(extent: readonly Box[], hasFailed: boolean, room: RoomModel): Box[] {
+  const boxes = extent.length === 1 || hasFailed ? extent.map(inContext) : extent;
   const { min, max } = boundsOf(boxes);
+  const floorZ = room.box.min[2];
   const below = boxes.map((box) => ({
     min: withCoordinate(box.min, 2, floorZ),
     max: withCoordinate(box.max, 2, floorZ),
   }));
   return [...boxes, ...(Math.abs(min[2] - floorZ) < distance(min, max) / 2 ? below : [])];
+}
+
+export function siteFrame(contents: readonly Box[], room: RoomModel): readonly Box[] {
+  const hasWalls = room.sides.some(({ axis }) => axis !== 2);
+  return hasWalls || contents.length < 2 ? [room.box, ...contents] : contents;
 }
 
 export function framingPoints(boxes: readonly Box[]): Vec3[] {

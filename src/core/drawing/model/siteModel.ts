@@ -1,13 +1,13 @@
 import { boxAround, type Box } from '../../geometry/box';
 import { FACE_NORMALS } from '../../geometry/face';
-import { pointAlong } from '../../geometry/vector';
+import { ORIGIN, pointAlong } from '../../geometry/vector';
 import type { Project } from '../../model/project';
 import { ROLES, type Route } from '../../model/route';
 import type { Obstacle } from '../../model/site';
 import { clashesOf } from '../../project/standing';
 import { takeoffOf } from '../../takeoff/routeTakeoff';
 import { carvingOf } from './carving';
-import { boundsOf, boxAt, framingPoints, inContext, pointsOf, roomModelOf, withFloorBelow } from './framing';
+import { boundsOf, boxAt, framingPoints, inContext, pointsOf, roomModelOf, routeFrame, siteFrame } from './framing';
 import { pipeSizeOf, STUB_IN } from './pipework';
 import type { Block, CenterLine, EndMark, SiteModel, Subject } from './types';
 
@@ -58,18 +58,19 @@ export function siteModelOf(project: Project, { routeId, obstacleId, marker }: S
   const blocks = blocksOf(project, obstacle, fault);
   const lines = routes.flatMap(centerLinesOf);
 
-  const measured = marker ? [inContext(boxAt(marker.point, 0))] : [];
+  // A point that is being measured is shown with the origin, so that a slip in its figures stands out.
+  const measured = marker ? [ORIGIN, marker.point].map((point) => inContext(boxAt(point, 0))) : [];
   const contents = [...blocks.map(({ box }) => box), ...routes.flatMap((each) => extentOf(project, each)), ...measured];
   const room = roomModelOf(project.room, boundsOf(contents), route?.failure?.roomSide ?? null);
-  const subject = [...(route ? extentOf(project, route) : []), ...(obstacle ? [obstacle.box] : []), ...measured];
-  const hasWalls = room.sides.some(({ axis }) => axis !== 2);
-  const site = hasWalls || contents.length === 0 ? [room.box, ...contents] : contents;
-  const shown = subject.length > 0 ? subject : site;
-  const framed = shown.length === 1 || route?.failure ? shown.map(inContext) : shown;
+  const subject = route
+    ? routeFrame(extentOf(project, route), route.failure !== null, room)
+    : obstacle
+      ? [inContext(obstacle.box)]
+      : [];
 
   const shellOf = (each: Route): number => each.clearanceIn + pipeSizeOf(project, each).outsideDiaIn / 2;
   return {
-    framed: framingPoints(route ? withFloorBelow(framed, room.box.min[2]) : framed),
+    framed: framingPoints(subject.length > 0 ? [...subject, ...measured] : siteFrame(contents, room)),
     room,
     blocks,
     lines,

@@ -1,5 +1,5 @@
 import { memo, useState, type ReactNode } from 'react';
-import { createAnimatedComponent, useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -18,7 +18,7 @@ const MOST_SLOTS = 24;
 /** Slots are added a few ahead of need, so that turning seldom waits for a render. */
 const SPARE_SLOTS = 2;
 
-const AnimatedPath = createAnimatedComponent(Path);
+const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface Props {
   scenery: Scenery;

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { memo, type ReactNode } from 'react';
-import { createAnimatedComponent, useAnimatedProps, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedProps, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { Path, type PathProps } from 'react-native-svg';
 
 import type { Layer, Sheet } from '@/core/drawing/frame/sheet';
@@ -8,7 +8,7 @@ import type { Layer, Sheet } from '@/core/drawing/frame/sheet';
 import type { LivePathsProps } from './LivePaths.types';
 import { Paper } from './Paper';
 
-const AnimatedPath = createAnimatedComponent(Path);
+const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface LayerProps {
   sheet: DerivedValue<Sheet>;
