@@ -1,2 +1,2 @@
-// The build generates the worker. Only the release's page loads this, so the dev server never has one.
-addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'));
+// The build generates the worker. Where there is none, or the browser refuses it, the app still runs while online.
+addEventListener('load', () => navigator.serviceWorker?.register('/sw.js').catch(console.warn));

@@ -22,7 +22,7 @@ import { ExportDialog } from './ExportDialog';
 // The phone's own adapters, over Expo's stand-in file system. Only their calls to the system can be checked here.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const project = formatOneProject();
@@ -38,7 +38,7 @@ beforeEach(async () => {
 const wrapper = ({ children }) => (
   <DevicesContext value={{ files, printer, newId }}>
     <StoreContext value={store}>
-      <QueryClientProvider client={new QueryClient()}>
+      <QueryClientProvider client={new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })}>
         <ToastProvider>
           <ToastOutlet />
           {children}

@@ -9,7 +9,7 @@ import { copyOfProject } from '@/core/project/copy';
 import { freeName } from '@/core/project/names';
 import { checkFileSize, readProjectFile } from '@/core/projectFile/read';
 import { writeProjectFile } from '@/core/projectFile/write';
-import { PROJECT_LIST_KEY } from '@/features/projects/queryKeys';
+import { PROJECT_LIST_KEY, projectKey } from '@/features/projects/queryKeys';
 import { projectPath } from '@/features/shell/paths';
 import { useDevices, useStore } from '@/features/shell/services';
 import { useToast } from '@/ui/Toast';
@@ -65,7 +65,7 @@ export function useProjectFiles(): ProjectFiles {
       copies.push({ ...copyOfProject(project, newId), name: freeName(project.name, [...existing, ...copies]) });
     }
     await store.addProjects(copies);
-    await queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
+    void queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
     return copies;
   }
 
@@ -78,7 +78,9 @@ export function useProjectFiles(): ProjectFiles {
     const caution = ` ${nameOrCount(rejectedRoutes, 'route')} did not pass the route check, and must be solved again.`;
     const isError = rejectedRoutes.length > 0;
     showToast({ message: `Opened ${nameOrCount(added, 'project')}.${isError ? caution : ''}`, isError });
-    if (added.length === 1) router.push(projectPath(added[0].id));
+    if (added.length > 1) return;
+    queryClient.setQueryData(projectKey(added[0].id), added[0]);
+    router.navigate(projectPath(added[0].id));
   }
 
   return {

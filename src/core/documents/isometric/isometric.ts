@@ -4,6 +4,8 @@ import { FITTING_LABELS, ROLE_LABELS } from '../../model/labels';
 import { FITTING_KINDS, ROLES, type RouteNode } from '../../model/route';
 import type { LengthUnit } from '../../model/settings';
 import type { RouteTakeoff } from '../../takeoff/routeTakeoff';
+import { rollingOffsetFigures } from '../../takeoff/text';
+import { figuresText } from '../figuresText';
 import { markup, type Block } from '../markup';
 import { dimensionsFor, notesFor } from './annotations';
 import { drawBest, FONT_SIZE, headingOnPaper, lineOnPaper, middleOf, PAPER_WIDTH, type Placement } from './paper';
@@ -58,8 +60,8 @@ function endsOf(
 function rollNotes({ spans, projection }: View, unit: LengthUnit): Placement[][] {
   return spans.flatMap((span) => {
     if (!span.rollingOffset) return [];
-    const { riseIn, rollIn } = span.rollingOffset;
-    const lines = ['Rolling offset', `Rise ${formatLength(riseIn, unit)}`, `Roll ${formatLength(rollIn, unit)}`];
+    const [rise, roll] = rollingOffsetFigures(span.rollingOffset, unit);
+    const lines = ['Rolling offset', figuresText([rise]), figuresText([roll])];
     return [notesFor(middleOf(lineOnPaper(projection, span)), lines)];
   });
 }

@@ -4,7 +4,7 @@ import type { Bill, BillGroup } from '../../pricing/bill';
 import { quantityText, totalText, type CostLine } from '../../pricing/cost';
 import { formatMoney, formatUnitPrice } from '../../pricing/money';
 import type { Stick } from '../../stock/cuttingPlan';
-import { extraSticksReason, sticksText } from '../../takeoff/text';
+import { extraSticksReason, hangerSpacingText, sticksText } from '../../takeoff/text';
 import { fullTag, type Job } from '../job';
 import { markup, textWidth, type Block } from '../markup';
 import { heading, paragraph, sideBySide, stacked, type Section } from './sheets';
@@ -71,6 +71,7 @@ function stickCell(job: Job, { pieces }: Stick, stockIn: number): Block {
     return markup`<b style="left: ${(100 * startIn) / stockIn}%; width: ${(100 * cutIn) / stockIn}%">${hasRoom && tags[index]}</b>`;
   });
   const cuts = pieces.map(({ cutIn }, index) => ({ tag: tags[index], length: formatLength(cutIn, job.unit) }));
+  // A tag and its length wrap as one word.
   const asWords = cuts.map(({ tag, length }) => `${tag}:_${length.replaceAll(' ', '_')}_`).join(' ');
   return {
     content: markup`
@@ -80,14 +81,14 @@ function stickCell(job: Job, { pieces }: Stick, stockIn: number): Block {
   };
 }
 
-export function cuttingPlanSections(job: Job, { type, plan, pipeIn }: BillGroup): Section[] {
+export function cuttingPlanSections(job: Job, { type, plan, pipeIn, prices }: BillGroup): Section[] {
   const { unit } = job;
   const rows = plan.sticks.map((stick, index) => [
     `${index + 1}`,
     stickCell(job, stick, plan.stockIn),
     formatLength(stick.offcutIn, unit),
   ]);
-  const note = `Kerf ${formatLength(plan.kerfIn, unit, 'fine')}. ${extraSticksReason(plan) ?? ''}`;
+  const note = `Kerf ${formatLength(plan.kerfIn, unit, 'fine')}. ${extraSticksReason(plan) ?? ''} ${hangerSpacingText(prices, unit)}`;
   return [
     tableSection(`Cutting plan for ${pipeTypeLabel(type)}: ${sticksText(plan, unit)}`, STICK_COLUMNS, rows),
     { rows: [paragraph(`Total pipe ${formatLength(pipeIn, unit)}.`, note)] },

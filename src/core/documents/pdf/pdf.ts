@@ -1,5 +1,5 @@
 import { formatLength } from '../../lengths/format';
-import { countLabel, FITTING_LABELS, pipeTypeLabel } from '../../model/labels';
+import { countLabel, pipeTypeLabel } from '../../model/labels';
 import { billOf, type Bill } from '../../pricing/bill';
 import { materialsOf } from '../../takeoff/materials';
 import { DISCLAIMER } from '../../takeoff/text';
@@ -7,7 +7,7 @@ import { ISOMETRIC_CSS } from '../isometric/isometric';
 import { jobOf, namesOf, routeMark, type ExportRequest, type Job } from '../job';
 import { markup, type Markup } from '../markup';
 import { cuttingPlanSections, materialSection } from './billSections';
-import { routeSections } from './routeSections';
+import { fittingsText, routeSections } from './routeSections';
 import { fillSheets, paragraph, type Section } from './sheets';
 import { SHEET_CSS } from './styles';
 import { tableSection, type Column } from './table';
@@ -32,14 +32,11 @@ function overview(job: Job, { takeoffs }: Bill, date: string): Section[] {
   const { project, routes, omissions, unit } = job;
   const rows = takeoffs.map((takeoff) => {
     const [{ type, fittings, pipeIn }] = materialsOf(project, [takeoff]);
-    const counts = fittings.flatMap(({ kind, count }) =>
-      count > 0 ? `${count} × ${FITTING_LABELS[kind]}`.replaceAll(' ', '\u00a0') : [],
-    );
     return [
       routeMark(job, takeoff.route),
       takeoff.route.name,
       pipeTypeLabel(type),
-      counts.join(', ') || 'None',
+      fittingsText(fittings),
       formatLength(pipeIn, unit),
     ];
   });

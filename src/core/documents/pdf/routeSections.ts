@@ -10,6 +10,7 @@ import {
 import { ROLES, type RouteNode } from '../../model/route';
 import type { LengthUnit } from '../../model/settings';
 import { remarksOn } from '../../project/remarks';
+import { materialsOf, type Materials } from '../../takeoff/materials';
 import type { RouteTakeoff } from '../../takeoff/routeTakeoff';
 import {
   dimensionFigures,
@@ -23,6 +24,7 @@ import { cutRowsOf } from '../cutRows';
 import { figuresText } from '../figuresText';
 import { isometricsOf } from '../isometric/isometric';
 import { routeMark, type Job } from '../job';
+import type { Block } from '../markup';
 import { paragraph, type Section } from './sheets';
 import { tableSection, type Column } from './table';
 import { titleBlock } from './titleBlock';
@@ -67,7 +69,7 @@ function cutList(takeoff: RouteTakeoff, unit: LengthUnit): Section {
 }
 
 /** What the cuts rest on, so that they can be checked against the fittings in hand. */
-function cutNotes({ route, segments, dimensions, origin }: RouteTakeoff, unit: LengthUnit): Section {
+function cutNotes({ route, segments, dimensions, origin }: RouteTakeoff, unit: LengthUnit): Block[] {
   const rolls = segments.flatMap(({ index, rollingOffset }) =>
     rollingOffset
       ? paragraph(`Rolling offset, segment ${index + 1}.`, `${figuresText(rollingOffsetFigures(rollingOffset, unit))}.`)
@@ -80,13 +82,19 @@ function cutNotes({ route, segments, dimensions, origin }: RouteTakeoff, unit: L
     }),
     ...route.inlineFittings.map((fitting) => ({ ...fitting, label: inlineFittingText(fitting, unit) })),
   ].map(({ label, layingLengthIn }) => `${label}: ${formatLength(layingLengthIn, unit, 'fine')}.`);
-  return {
-    rows: [
-      ...rolls,
-      ...(laid.length > 0 ? [paragraph('Laying lengths.', laid.join(' '))] : []),
-      paragraph('Fitting dimensions.', `${figuresText(dimensionFigures(dimensions, unit))}. ${originText(origin)}.`),
-    ],
-  };
+  return [
+    ...rolls,
+    ...(laid.length > 0 ? [paragraph('Laying lengths.', laid.join(' '))] : []),
+    paragraph('Fitting dimensions.', `${figuresText(dimensionFigures(dimensions, unit))}. ${originText(origin)}.`),
+  ];
+}
+
+/** `2 × 90° elbow, 1 × Valve`, with no line break inside an item. */
+export function fittingsText(fittings: Materials['fittings']): string {
+  const items = fittings
+    .filter(({ count }) => count > 0)
+    .map(({ kind, count }) => `${count} × ${FITTING_LABELS[kind]}`);
+  return items.map((item) => item.replaceAll(' ', '\u00a0')).join(', ') || 'None';
 }
 
 export function routeSections(job: Job, takeoff: RouteTakeoff, date: string): Section[] {
@@ -94,10 +102,14 @@ export function routeSections(job: Job, takeoff: RouteTakeoff, date: string): Se
   const warnings = remarksOn(project, takeoff.route, unit).map(({ title, message }) =>
     paragraph(`${title}.`, message, 'warning'),
   );
+  // A project's material list is pooled, and on another sheet.
+  const ownFittings = job.route
+    ? []
+    : [paragraph('Fittings.', `${fittingsText(materialsOf(project, [takeoff])[0].fittings)}.`)];
   return [
     routeTitle(job, takeoff, date),
     ...[...warnings, ...isometricsOf(takeoff, unit)].map((block) => ({ rows: [block] })),
     cutList(takeoff, unit),
-    cutNotes(takeoff, unit),
+    { rows: [...ownFittings, ...cutNotes(takeoff, unit)] },
   ];
 }

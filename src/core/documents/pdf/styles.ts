@@ -32,12 +32,13 @@ export const SHEET_CSS = markup`
   th { font-size: 10px; white-space: nowrap; border-top: 1px solid #000; border-bottom-color: #000; background: #eee; }
   p { padding-top: 3px; }
   .strong, .cut { font-weight: bold; }
-  .number, .cut { text-align: right; }
-  .cut { font-size: 15px; white-space: nowrap; }
+  .number, .cut { text-align: right; white-space: nowrap; }
+  .cut { font-size: 15px; }
   .tick::before { content: ''; display: block; width: 11px; height: 11px; margin-top: 1px; border: 1px solid #000; }
   .pair { display: flex; gap: 16px; }
   .pair > * { flex: 1; min-width: 0; }
-  .total { display: flex; justify-content: space-between; padding: 3px 5px 0; }
+  .pair table { table-layout: auto; white-space: nowrap; }
+  .total { display: flex; justify-content: space-between; padding: 3px 5px 0; white-space: nowrap; }
   .piece { margin-right: 10px; white-space: nowrap; }
   .warning { padding: 3px 8px; border: 1px solid #000; border-left-width: 6px; }
   .title-block { border: 2px solid #000; }
