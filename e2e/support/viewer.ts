@@ -17,7 +17,7 @@ export function drawn(page, layer) {
 
 /** Waits until the canvas takes input and its picture has stopped moving. */
 export async function settled(page) {
-  await canvas(page).hover({ trial: true, position: { x: 5, y: 5 } });
+  await canvas(page).hover({ trial: true, position: { x: 2, y: 90 } });
   await canvas(page).evaluate(async (element) => {
     for (let stillFrames = 0, before = ''; stillFrames < 8; before = element.innerHTML) {
       await new Promise(requestAnimationFrame);
