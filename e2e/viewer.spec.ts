@@ -65,14 +65,16 @@ test('the quick views are exact, and fingers, the mouse and Fit move the camera'
 
   await quickView(page, 'Corner');
   const corner = await axesOnScreen(page);
+  const [center, start] = [await middle(page), await endPoint(page, 'start')];
   await pinch(page, 2);
   const pinched = await span(page);
-  expect(pinched / fitted).toBeGreaterThan(1.5);
-
+  expect(pinched / fitted).toBeCloseTo(2, 1);
   const [x, y] = await endPoint(page, 'start');
+  expect(Math.hypot(x - 2 * start[0] + center[0], y - 2 * start[1] + center[1])).toBeLessThan(2);
+
   await twoFingerPan(page, 60, -80);
   const [panX, panY] = await endPoint(page, 'start');
-  expect(Math.hypot(panX - x - 60, panY - y + 80)).toBeLessThan(25);
+  expect(Math.hypot(panX - x - 60, panY - y + 80)).toBeLessThan(2);
 
   await wheel(page, 300);
   expect(await span(page)).toBeLessThan(0.7 * pinched);

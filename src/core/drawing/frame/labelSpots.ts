@@ -29,7 +29,7 @@ export function spotsFor(label: Label, size: Viewport, projection: Projection): 
   if ((label.extentIn ?? Infinity) * projection.scale < SMALLEST_EXTENT_PX) return [];
   const feet = SHARES_ALONG.map((share) => pixelBetween(from, to, mix(span[0], span[1], share)));
   if (label.radius === null)
-    return [0, -1, 1].flatMap((rows) =>
+    return [0, -1, 1, -1.5, 1.5].flatMap((rows) =>
       feet.map((foot): Spot => ({ foot, center: [foot[0], foot[1] + rows * size.height] })),
     );
 

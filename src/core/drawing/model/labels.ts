@@ -1,3 +1,4 @@
+import type { Box } from '../../geometry/box';
 import { withCoordinate } from '../../geometry/openings';
 import { segmentsThrough, type Segment } from '../../geometry/segment';
 import { add, directionBetween, distance, ORIGIN, scale, type Vec3 } from '../../geometry/vector';
@@ -6,10 +7,12 @@ import { faceLabel, ROLE_LABELS, ROOM_SIDE_LABELS } from '../../model/labels';
 import type { Route } from '../../model/route';
 import type { LengthUnit } from '../../model/settings';
 import type { Obstacle } from '../../model/site';
+import { clamp } from '../frame/plane';
 import { pointsOf } from './framing';
 import type { Label, SiteModel, Subject } from './types';
 
 const MOST_CLASH_LABELS = 3;
+const DETAILS: Label['kind'][] = ['length', 'route', 'name'];
 
 interface Options extends Subject {
   /** Those near enough to the middle of the picture to be named. */
@@ -60,16 +63,20 @@ function lengthLabels({ subjectLine }: SiteModel, { selectedSegment, unit }: Opt
     );
 }
 
-/** Names the side of the room that made the route fail, where it is nearest to an end. */
-function faultSideLabels({ room, ends }: SiteModel, { failure }: Route): Label[] {
-  const side = room.sides.find(({ isFault }) => isFault);
-  if (!side || !failure?.roomSide || ends.length === 0) return [];
-  const position = room.box[side.end][side.axis];
-  const gapOf = (point: Vec3): number => Math.abs(point[side.axis] - position);
-  const [nearest] = ends.map(({ point }) => point).sort((a, b) => gapOf(a) - gapOf(b));
-  return [
-    pointLabel('side', 'alarm', ROOM_SIDE_LABELS[failure.roomSide], withCoordinate(nearest, side.axis, position)),
-  ];
+/** Names what made the route fail, at its point nearest to either end. */
+function faultLabels({ ends }: SiteModel, text: string, { min, max }: Box): Label[] {
+  const [nearest] = ends
+    .map(({ point }): Segment => [point, vectorFrom((axis) => clamp(point[axis], min[axis], max[axis]))])
+    .sort((a, b) => distance(...a) - distance(...b));
+  return nearest ? [pointLabel(`fault ${text}`, 'alarm', text, nearest[1])] : [];
+}
+
+function faultSideLabels(model: SiteModel, { failure }: Route): Label[] {
+  const { box, sides } = model.room;
+  const side = sides.find(({ isFault }) => isFault);
+  if (!side || !failure?.roomSide) return [];
+  const onSide = (point: Vec3): Vec3 => withCoordinate(point, side.axis, box[side.end][side.axis]);
+  return faultLabels(model, ROOM_SIDE_LABELS[failure.roomSide], { min: onSide(box.min), max: onSide(box.max) });
 }
 
 function routeLabels(route: Route): Label[] {
@@ -93,11 +100,14 @@ export function labelsOf(model: SiteModel, options: Options): Label[] {
   const route = routes.find(({ id }) => id === routeId);
   const stressed = obstacles.find(({ id }) => id === (obstacleId ?? route?.failure?.obstacleId));
   const otherRoutes = routes.filter((other) => other !== route).flatMap(routeLabels);
-  const stress = (label: Label): Label => ({ ...label, kind: obstacleId ? 'marker' : 'alarm', extentIn: undefined });
+  const stress = (obstacle: Obstacle): Label[] =>
+    obstacleId
+      ? [pointLabel(obstacle.id, 'marker', obstacle.name, obstacleLabel(obstacle).anchor[0])]
+      : faultLabels(model, obstacle.name, obstacle.box);
   const labels = [
     ...(marker ? [pointLabel('marker', 'marker', marker.label, marker.point)] : []),
     ...(route ? [...endLabels(model, route), ...faultSideLabels(model, route)] : []),
-    ...(stressed ? [stress(obstacleLabel(stressed))] : []),
+    ...(stressed ? stress(stressed) : []),
     ...model.clashes.slice(0, MOST_CLASH_LABELS).map((at, index) => pointLabel(`clash ${index}`, 'alarm', 'Clash', at)),
     ...lengthLabels(model, options),
     ...model.passThrough.map((at, index) => pointLabel(`point ${index}`, 'route', `Point ${index + 1}`, at)),
@@ -105,5 +115,5 @@ export function labelsOf(model: SiteModel, options: Options): Label[] {
     ...obstacles.filter((other) => other !== stressed).map(obstacleLabel),
     ...(route ? otherRoutes.map((label): Label => ({ ...label, kind: 'name' })) : []),
   ];
-  return options.isBrief ? labels.filter(({ kind }) => !['length', 'route', 'name'].includes(kind)) : labels;
+  return labels.filter(({ kind, text }) => text !== '' && !(options.isBrief && DETAILS.includes(kind)));
 }
