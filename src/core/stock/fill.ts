@@ -23,6 +23,7 @@ export function fillSticks(demand: Demand, effort: Effort = { retries: 0, slack:
 }
 
 function fullestStick(demand: Demand, kinds: readonly number[], left: number[], effort: Effort): Pattern {
+  const shortest = demand.sizes[kinds[kinds.length - 1]];
   const taken: number[] = [];
   let best = { pattern: taken, room: Infinity };
   let retries = effort.retries;
@@ -37,7 +38,9 @@ function fullestStick(demand: Demand, kinds: readonly number[], left: number[], 
     while (next < kinds.length) {
       const isRetry = best.room !== Infinity;
       if (isRetry && (best.room <= effort.slack || retries-- <= 0)) break;
-      take(next++, room);
+      take(next, room);
+      // A shorter piece can do better only if it leaves room for one more.
+      next = firstThatFits(demand, kinds, next + 1, room - shortest);
     }
     left[kind]++;
     taken.pop();
@@ -50,6 +53,8 @@ function fullestStick(demand: Demand, kinds: readonly number[], left: number[], 
 function firstThatFits({ sizes }: Demand, kinds: readonly number[], from: number, room: number): number {
   let low = from;
   let high = kinds.length;
+  if (low === high || sizes[kinds[low]] <= room) return low;
+  if (sizes[kinds[high - 1]] > room) return high;
   while (low < high) {
     const middle = (low + high) >> 1;
     if (sizes[kinds[middle]] > room) low = middle + 1;

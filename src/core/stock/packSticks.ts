@@ -6,9 +6,9 @@ import { squeeze } from './squeeze';
 
 /** The budget of each search. A million steps take about 5 ms on Node. */
 const STEPS_PER_PIECE = 10_000;
-const MOST_STEPS = 2_000_000;
+const MOST_STEPS = 1_000_000;
 /** Shared among all the sticks of a job. */
-const FILL_RETRIES = 60_000;
+const FILL_RETRIES = 30_000;
 const MOST_KINDS_FOR_LP = 45;
 
 /**
