@@ -1,7 +1,7 @@
 import type { Box } from '../../geometry/box';
 import { withCoordinate } from '../../geometry/openings';
 import { segmentsThrough, type Segment } from '../../geometry/segment';
-import { add, directionBetween, distance, ORIGIN, scale, type Vec3 } from '../../geometry/vector';
+import { add, directionBetween, distance, ORIGIN, scale, vectorFrom, type Vec3 } from '../../geometry/vector';
 import { formatLength } from '../../lengths/format';
 import { faceLabel, ROLE_LABELS, ROOM_SIDE_LABELS } from '../../model/labels';
 import type { Route } from '../../model/route';
