@@ -18,7 +18,8 @@ const RADIANS_PER_PIXEL = 0.008;
 const LOWEST_PITCH = -Math.PI / 4;
 const SCALES = { least: 0.004, most: 160 };
 /** A view along a run is framed no closer than this many times the Corner view, which keeps its surroundings in it. */
-const MOST_CLOSE_UP = 2.5;
+const MOST_CLOSE_UP = 2;
+const MOST_HEADROOM_PX = 48;
 
 /** What a hand does to the picture, in pixels. */
 export type Move =
@@ -63,11 +64,14 @@ export function cameraBetween(from: Camera, to: Camera, share: number): Camera {
 
 /** Frames the points, with room for their labels, above whatever covers the bottom `coveredPx` of the picture. */
 export function framing(points: readonly Vec3[], angle: ViewAngle, viewport: Viewport, coveredPx: number): Camera {
-  const open = { width: viewport.width, height: Math.max(viewport.height - coveredPx, viewport.height / 3) };
-  const margin = clamp(Math.min(open.width, open.height) * 0.12 - 14, 22, 80);
+  const uncovered = Math.max(viewport.height - coveredPx, viewport.height / 3);
+  // A picture with height to spare keeps the subject out from under the axis marker.
+  const headroom = clamp(uncovered - viewport.width, 0, MOST_HEADROOM_PX);
+  const open = { width: viewport.width, height: uncovered - headroom };
+  const margin = clamp(Math.min(open.width, open.height) * 0.12 - 14, 14, 80);
   const camera = fitCamera(points, angle, open, margin);
-  const closest = MOST_CLOSE_UP * fitCamera(points, QUICK_VIEWS.Corner, open, margin).scale;
-  return shifted({ ...camera, scale: Math.min(camera.scale, closest) }, [0, (viewport.height - open.height) / 2, 0]);
+  const scale = Math.min(camera.scale, MOST_CLOSE_UP * fitCamera(points, QUICK_VIEWS.Corner, open, margin).scale);
+  return shifted({ ...camera, scale }, [0, (viewport.height - uncovered - headroom) / 2, 0]);
 }
 
 export function isAtView({ yaw, pitch }: ViewAngle, view: QuickView): boolean {

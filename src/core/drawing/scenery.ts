@@ -1,5 +1,6 @@
 import type { Project } from '../model/project';
 import type { Route } from '../model/route';
+import { CROWD } from './frame/blocks';
 import { pipeworkOf } from './model/pipework';
 import type { Scenery, SiteModel, Subject } from './model/types';
 import type { Pixel } from './paths';
@@ -7,7 +8,7 @@ import { blocksNear, segmentsNear } from './picking';
 import type { Projection } from './projection';
 
 const MOST_ROUTES_IN_FULL = 10;
-const MOST_NAMED_OBSTACLES = 16;
+const NAMED_IN_A_CROWD = 10;
 
 /**
  * The ids of the routes to draw with their fittings, and of the obstacles to name: the subject, and whatever is nearest
@@ -27,7 +28,7 @@ export function featuredIds(
   ]);
   const blocks = [
     ...model.blocks.filter(({ tint }) => tint === 'stressed' || tint === 'fault'),
-    ...blocksNear(model.blocks, middle, projection).slice(0, MOST_NAMED_OBSTACLES),
+    ...blocksNear(model.blocks, middle, projection).slice(0, model.blocks.length > CROWD ? NAMED_IN_A_CROWD : CROWD),
   ];
   return [...[...routeIds].slice(0, MOST_ROUTES_IN_FULL), ...blocks.map(({ obstacleId }) => obstacleId)].sort();
 }

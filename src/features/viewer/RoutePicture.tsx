@@ -2,10 +2,9 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 
-import { framing } from '@/core/drawing/camera';
 import { drawFrame } from '@/core/drawing/frame/frame';
 import { siteModelOf } from '@/core/drawing/model/siteModel';
-import { projectionOf, QUICK_VIEWS } from '@/core/drawing/projection';
+import { fitCamera, projectionOf, QUICK_VIEWS } from '@/core/drawing/projection';
 import { plumbingOf } from '@/core/drawing/scenery';
 import type { RouteProps } from '@/features/projects/withProject';
 import { useDrawingColors } from '@/ui/drawingColors';
@@ -15,6 +14,10 @@ import { useColors } from '@/ui/theme';
 import { layersOf } from './canvas/layers';
 import { Paper } from './canvas/Paper';
 import { useViewport } from './canvas/useViewport';
+
+const MARGIN_PX = 20;
+/** In a picture this small, these would hide the route. */
+const LEFT_OUT = /^(compass|axis|origin|arrows)/;
 
 /** A still picture of a route among what it must keep clear of. It fills its box. */
 export function RoutePicture({ project, route }: RouteProps): ReactNode {
@@ -34,9 +37,14 @@ export function RoutePicture({ project, route }: RouteProps): ReactNode {
       hasShells: false,
       unit,
     };
-    const projection = projectionOf(framing(model.framed, QUICK_VIEWS.Corner, viewport, 0), viewport);
+    const projection = projectionOf(
+      fitCamera(model.subjectLine?.corners ?? model.framed, QUICK_VIEWS.Corner, viewport, MARGIN_PX),
+      viewport,
+    );
     const { sheet, slotsNeeded } = drawFrame(scenery, Infinity, projection);
-    const layers = layersOf(scenery, slotsNeeded, inks, colors).filter(([layer]) => sheet[layer]);
+    const layers = layersOf(scenery, slotsNeeded, inks, colors).filter(
+      ([layer]) => sheet[layer] && !LEFT_OUT.test(layer),
+    );
     return (
       <Paper viewport={viewport}>
         {layers.map(([layer, paint]) => (

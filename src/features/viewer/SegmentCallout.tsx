@@ -6,7 +6,7 @@ import { ScrollView } from 'react-native';
 
 import { cutRefusalOf } from '@/core/takeoff/refusal';
 import { takeoffOf } from '@/core/takeoff/routeTakeoff';
-import { cutText, directionLabel, rollingOffsetFigures } from '@/core/takeoff/text';
+import { cutText, directionLabel, rollingOffsetFigures, type Figure } from '@/core/takeoff/text';
 import type { RouteProps } from '@/features/projects/withProject';
 import { IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
@@ -34,7 +34,6 @@ export function SegmentCallout({ project, route, index, onSelect }: Props): Reac
 
   const { pieces, direction, ctcIn, rollingOffset } = segment;
   const count = takeoff.segments.length;
-  const figures = rollingOffset && refusal === null ? rollingOffsetFigures(rollingOffset, unit) : [];
   return (
     <ScrollView role="group" aria-label="Selected segment" style={styles.callout}>
       <Row gap="none" style={styles.head}>
@@ -73,19 +72,28 @@ export function SegmentCallout({ project, route, index, onSelect }: Props): Reac
             No cut. {refusal}
           </Text>
         )}
-        <Row wrap style={styles.figures}>
-          {[
+        <Figures
+          figures={[
             { label: 'Center to center', text: format(ctcIn) },
             { label: 'Runs', text: directionLabel(direction) },
-            ...figures,
-          ].map(({ label, text }) => (
-            <Text key={label} variant="caption" tone="muted">
-              {label} <Text variant="label">{text}</Text>
-            </Text>
-          ))}
-        </Row>
+          ]}
+        />
+        {rollingOffset && refusal === null && <Figures figures={rollingOffsetFigures(rollingOffset, unit)} />}
       </Column>
     </ScrollView>
+  );
+}
+
+function Figures({ figures }: { figures: readonly Figure[] }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row wrap style={styles.figures}>
+      {figures.map(({ label, text }) => (
+        <Text key={label} variant="caption" tone="muted">
+          {label} <Text variant="label">{text}</Text>
+        </Text>
+      ))}
+    </Row>
   );
 }
 

@@ -6,7 +6,8 @@ import { ROOM_SIDES, type Room, type RoomSide } from '../../model/site';
 import type { RoomModel } from './types';
 
 /** How much is shown around a point that stands alone. */
-const SURROUNDINGS_IN = 18;
+const SURROUNDINGS_IN = 12;
+const LEAST_BORDER_IN = 18;
 /** Past this many, the corners of their bounds frame the boxes about as well. */
 const MOST_FRAMED_BOXES = 60;
 
@@ -26,7 +27,7 @@ export function boundsOf(boxes: readonly Box[]): Box {
 
 /** The box with enough around it to show where it stands. */
 export function inContext(box: Box): Box {
-  return boxEnlarged(box, Math.max(SURROUNDINGS_IN / 2, distance(box.min, box.max) / 12));
+  return boxEnlarged(box, Math.max(0, SURROUNDINGS_IN - distance(box.min, box.max) / 8));
 }
 
 /** A route with the floor under it, unless that is so far down that the route would shrink to a speck. */
@@ -51,7 +52,7 @@ export function framingPoints(boxes: readonly Box[]): Vec3[] {
 }
 
 export function roomModelOf(room: Room, contents: Box, fault: RoomSide | null): RoomModel {
-  const border = Math.max(SURROUNDINGS_IN, distance(contents.min, contents.max) / 10);
+  const border = Math.max(LEAST_BORDER_IN, distance(contents.min, contents.max) / 10);
   const sideAt = (end: keyof Box, axis: Axis): number | undefined => room[`${end}${AXIS_NAMES[axis]}`];
   const min = vectorFrom(
     (axis) =>

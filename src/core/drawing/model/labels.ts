@@ -84,7 +84,8 @@ function routeLabels(route: Route): Label[] {
   const stretches = solution ? segmentsThrough(solution.corners) : pointsOf(route).map((at): Segment => [at, at]);
   const [anchor] = stretches.sort((a, b) => distance(...b) - distance(...a));
   const radius = (solution?.dimensions.outsideDiaIn ?? 0) / 2;
-  return anchor ? [{ key: id, kind: 'route', text: name, anchor, radius, target: { routeId: id } }] : [];
+  const extentIn = solution ? distance(...anchor) / 3 : undefined;
+  return anchor ? [{ key: id, kind: 'route', text: name, anchor, radius, extentIn, target: { routeId: id } }] : [];
 }
 
 function obstacleLabel({ id, name, box }: Obstacle): Label {

@@ -16,7 +16,7 @@ export function Paper({ viewport, children, ref }: Props): ReactNode {
   return (
     <View ref={ref} aria-hidden style={[StyleSheet.absoluteFill, styles.paper]}>
       <Svg width="100%" height="100%" viewBox={viewBoxOf(viewport)}>
-        <G fill="none" strokeWidth={UNITS_PER_PIXEL} strokeLinejoin="round">
+        <G fill="none" strokeWidth={UNITS_PER_PIXEL} strokeLinejoin="bevel">
           {children}
         </G>
       </Svg>

@@ -37,7 +37,7 @@ export interface CameraControls {
 
 export interface LiveCamera {
   projection: DerivedValue<Projection>;
-  /** Where the camera last came to rest. Null until it is first placed. */
+  /** Where the camera last came to rest, or is gliding to for a fit. Null until it is first placed. */
   resting: Camera | null;
   controls: CameraControls;
 }
@@ -76,9 +76,8 @@ export function useCamera(model: SiteModel, measured: Viewport | null, coveredPx
       const isPlaced = goal.get().scale > 0;
       const to = framing(framed, angle ?? goal.get(), viewport, coveredPx);
       isFitted.set(true);
-      if (isPlaced) return fly(to, true);
-      goal.set(to);
-      flight.set({ from: to, to });
+      if (!isPlaced) flight.set({ from: to, to });
+      fly(to, isPlaced);
       scheduleOnRN(setResting, to);
     };
     return { fly, fit };
