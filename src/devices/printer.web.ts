@@ -1,5 +1,8 @@
 import { PAGE_MARGIN_CSS, type Printer } from './printer.types';
 
+// Spares the browser from laying the sheets out for a screen that never shows them.
+const PRINT_ONLY_CSS = '@media screen { body { display: none; } }';
+
 let lastFrame: HTMLIFrameElement | undefined;
 
 /** The frame stays until the next one, since a phone's browser goes on reading it after `print` has returned. */
@@ -19,7 +22,7 @@ function loadFrame(html: string): Promise<HTMLIFrameElement> {
 // In a browser, expo-print ignores the HTML that it is given and prints the app's own page.
 export const printer: Printer = {
   async print(fileStem, htmlWith) {
-    const frame = await loadFrame(htmlWith(PAGE_MARGIN_CSS));
+    const frame = await loadFrame(htmlWith(PAGE_MARGIN_CSS + PRINT_ONLY_CSS));
     // "Save as PDF" names the file after the outer page.
     const { title } = document;
     document.title = fileStem;
