@@ -15,7 +15,7 @@ export const ELBOW_ANGLES = [90, 45] as const;
 type Angle = (typeof ELBOW_ANGLES)[number];
 
 /** What one elbow takes off a cut. Null where the material has no such elbow. */
-export function allowanceOf(dimensions: PipeDimensions, angle: Angle): number | null {
+function allowanceOf(dimensions: PipeDimensions, angle: Angle): number | null {
   const takeoffIn = dimensions[`takeoff${angle}In`];
   return takeoffIn === null ? null : takeoffIn - dimensions.socketDepthIn;
 }

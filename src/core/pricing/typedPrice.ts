@@ -1,7 +1,7 @@
 import { MAX_PRICE } from '../model/limits';
 
 /** A blank field is a missing price. */
-export type ParsedPrice = { ok: true; price: number | null } | { ok: false; message: string };
+type ParsedPrice = { ok: true; price: number | null } | { ok: false; message: string };
 
 const LONGEST_TEXT = 40;
 

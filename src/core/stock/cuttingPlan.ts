@@ -6,7 +6,7 @@ import { roundedToTape } from '../takeoff/rounding';
 import type { Piece } from '../takeoff/stretches';
 import { packSticks } from './packSticks';
 
-export interface PlannedPiece extends Piece {
+interface PlannedPiece extends Piece {
   route: Route;
   /** Where it begins on its stick. */
   startIn: number;

@@ -4,7 +4,7 @@ import { lowerBound } from './lowerBound';
 import { mixPatterns } from './patternMix';
 import { squeeze } from './squeeze';
 
-/** The budget of each search. A million steps take about 5 ms on Node. */
+/** The budget of each search, sized to keep a phone's pause short. */
 const STEPS_PER_PIECE = 10_000;
 const MOST_STEPS = 1_000_000;
 /** Shared among all the sticks of a job. */

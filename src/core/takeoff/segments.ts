@@ -2,7 +2,7 @@ import { segmentsThrough } from '../geometry/segment';
 import { distance, type Vec3 } from '../geometry/vector';
 import { cornerJoints, cutBetween, type ElbowDimensions, type Ends } from './joints';
 
-export interface CutSegment {
+interface CutSegment {
   from: Vec3;
   to: Vec3;
   ctcIn: number;

@@ -12,7 +12,7 @@ const SOCKET = { min: 1 / 16, max: 4 };
 const GAP = { min: 0, max: 6 };
 const TAKEOFF = { min: 1 / 16, max: 24 };
 
-export interface TypedDimensions extends Record<Exclude<keyof PipeDimensions, 'outsideDiaIn'>, LengthDraft> {
+interface TypedDimensions extends Record<Exclude<keyof PipeDimensions, 'outsideDiaIn'>, LengthDraft> {
   isChecked: boolean;
 }
 

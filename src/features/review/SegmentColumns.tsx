@@ -16,7 +16,7 @@ export function SegmentColumns({ index, direction, centerToCenter, cut, icon }: 
         <View style={{ minWidth: 22 * scale }}>{index}</View>
         <View style={{ flexGrow: 1, flexBasis: 62 * scale }}>{direction}</View>
         <View style={[styles.figures, { minWidth: 82 * scale }]}>{centerToCenter}</View>
-        <View style={[styles.figures, { minWidth: 112 * scale }]}>{cut}</View>
+        <View style={[styles.figures, { minWidth: 112 * scale, paddingLeft: SPACE.md }]}>{cut}</View>
       </Row>
       <View style={styles.icon}>{icon}</View>
     </Row>

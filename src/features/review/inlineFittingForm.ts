@@ -10,7 +10,7 @@ import type { Run } from '@/core/takeoff/run';
 import { lengthSchema, type LengthDraft } from '@/ui/length/draft';
 import { checkFields } from '@/ui/useSchemaForm';
 
-export interface TypedFitting extends Pick<InlineFitting, 'id' | 'kind' | 'from'> {
+interface TypedFitting extends Pick<InlineFitting, 'id' | 'kind' | 'from'> {
   layingLengthIn: LengthDraft;
   distanceIn: LengthDraft;
 }

@@ -21,7 +21,7 @@ test('the checklist shows only confirmed, current cuts, and keeps the screen awa
   const holdCount = () => keepAwake.mock.calls.length - release.mock.calls.length;
   await renderApp({ projects: [project], url: routePath(project.id, estimated.id, 'review'), devices: { keepAwake } });
 
-  expect(await screen.findByText('≈ 35-1/4"')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Segment 2, .*cut ≈ 35-1\/4"$/ })).toBeOnTheScreen();
   await press('button', 'Cut checklist');
   await press('checkbox', 'These match the fittings in hand');
   expect(holdCount()).toBe(0);
