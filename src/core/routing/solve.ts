@@ -1,89 +1,89 @@
-import { FACE_NORMALS } from '../geometry/face';
-import { directionBetween, type Vec3 } from '../geometry/vector';
+import type { Vec3 } from '../geometry/vector';
+import type { Failure } from '../model/route';
 import { checkRoute } from './check';
-import { endNormals } from './rules/ends';
-import { leadAt, routeCost, takeoffsAt } from './rules/fittings';
-import { keepOutsOf } from './rules/keepOuts';
-import { shapeFault } from './rules/shape';
+import { enclosure, gridEnclosure } from './failure/enclosure';
+import { blockedEnd, buriedPoint, crowdedEnds } from './failure/ends';
+import { NO_PATH } from './failure/failure';
+import { forcedRise } from './failure/rise';
+import { Budget, type Limits } from './plan/budget';
+import { costOf, jobFor, type Job } from './plan/job';
+import type { Effort } from './plan/leg';
+import { polish } from './plan/polish';
+import { rolledRoute, rollOffsets } from './plan/roll';
+import { findRoute, type Found } from './plan/stages';
 import type { Scene, SolveResult } from './scene';
-import { Field, stopAt } from './search/field';
-import { headingAlong } from './search/headings';
 import { kitFor } from './search/kit';
-import { rootRay, type Ray } from './search/ray';
-import { Search, type Best } from './search/search';
 import { T } from './search/tune';
 import type { Clock, Task } from './task';
 
-export const SOLVE_LIMITS = { nodes: 200_000, ms: 5_000 };
-export const NO_PATH_REASON = 'No path within limits — widen grid step or move obstacles';
+export { NO_PATH_REASON } from './failure/failure';
 
+export const SOLVE_LIMITS: Limits = { nodes: 200_000, ms: 5_000 };
+
+/** What is tried when the usual search finds nothing. These give up on cost for the sake of finding any route. */
+const LAST_RESORTS: readonly (Effort & { is90Only: boolean })[] = [
+  { greed: 0.6, laneWidth: 24, nodes: 8_000, is90Only: false },
+  { greed: 2, laneWidth: 24, nodes: 20_000, is90Only: false },
+  { greed: 1, laneWidth: 12, nodes: 30_000, is90Only: true },
+  { greed: 1, laneWidth: 4, nodes: 30_000, is90Only: false },
+  { greed: 1, laneWidth: 0.5, nodes: 30_000, is90Only: false },
+];
+
+/** For the fewest elbows, each costs as much as this many whole routes, which no detour outweighs. */
+const ROUTES_PER_ELBOW = 10;
+
+function* firstRoute(job: Job): Task<Found | Failure> {
+  const usual =
+    (yield* findRoute(job, { greed: T.w - 1, laneWidth: 24, nodes: T.r1 }, Infinity)) ??
+    crowdedEnds(job) ??
+    (yield* enclosure(job)) ??
+    (yield* findRoute(job, { greed: T.w - 1, laneWidth: 24 + T.b, nodes: T.n2 }, Infinity)) ??
+    (yield* gridEnclosure(job));
+  if (usual) return usual;
+  for (const effort of LAST_RESORTS) {
+    const kit = effort.is90Only ? kitFor({ ...job.scene, elbowMode: '90' }, job.kit.surcharge) : job.kit;
+    const found = job.budget.isSpent ? null : yield* findRoute({ ...job, kit }, effort, Infinity);
+    if (found) return { corners: found.corners, isSettled: false };
+  }
+  return NO_PATH;
+}
+
+function* polished(job: Job, { corners, isSettled }: Found): Task<Vec3[]> {
+  return isSettled ? corners : yield* polish(job, corners);
+}
+
+const mayRoll = ({ scene, kit }: Job): boolean => scene.rollingOffsets && kit.has45s;
+
+function* rolled(job: Job, corners: Vec3[]): Task<Vec3[]> {
+  return mayRoll(job) ? yield* rollOffsets(job, corners) : corners;
+}
+
+/** Each option improves on the route found without it, so that turning one on never makes the result worse. */
+function* bestRoute(job: Job, found: Found): Task<Vec3[]> {
+  const plain = yield* polished(job, found);
+  const cheapest = yield* rolled(job, plain);
+  if (!job.scene.fewestElbows) return cheapest;
+
+  const sparing = { ...job, kit: kitFor(job.scene, ROUTES_PER_ELBOW * costOf(job, plain)) };
+  const fewer = yield* findRoute(sparing, { greed: T.w - 1, laneWidth: 24, nodes: T.few }, costOf(sparing, plain));
+  const fewest = yield* rolled(sparing, yield* polished(sparing, fewer ?? { corners: plain, isSettled: false }));
+  return costOf(sparing, fewest) < costOf(sparing, cheapest) ? fewest : cheapest;
+}
+
+/** Finds the cheapest route that it can within the limits. docs/solver.md tells how. */
 export function* solve(
   scene: Scene,
-  { clock, limits = SOLVE_LIMITS }: { clock: Clock; limits?: typeof SOLVE_LIMITS },
+  { clock, limits = SOLVE_LIMITS }: { clock: Clock; limits?: Limits },
 ): Task<SolveResult> {
   const straight = [scene.start.point, scene.end.point];
   if (!checkRoute(scene, straight)) return { status: 'SOLVED', corners: straight };
-  const began = clock();
-  const field = new Field(keepOutsOf(scene));
-  const kit = kitFor(scene, 1e-4);
-  const root = rootRay(scene.start.point, headingAlong(FACE_NORMALS[scene.start.face]), leadAt(scene, scene.start));
-  for (const k of field.keepOuts) if (!k.firstSegmentMayCross) stopAt(k, root);
-  const best: Best = { cost: Infinity, corners: null };
-  const pair = (
-    from: Ray,
-    to: Ray,
-    w: number,
-    merge: number,
-    b: Best,
-    before: Vec3[] = [],
-    after: Vec3[] = [],
-  ): Search[] => {
-    const offer = (c: Vec3[], cost: number): void => {
-      const corners = [...before, ...c, ...after];
-      if (!shapeFault(scene, corners)) {
-        b.cost = cost;
-        b.corners = corners;
-        if (T.log) console.log('found', w, merge, before.length, after.length, routeCost(scene, corners), T.pops);
-      }
-    };
-    return [
-      new Search(kit, field, from, to, w, merge, b, offer),
-      new Search(kit, field, to, from, w, merge, b, (c, cost) => offer(c.reverse(), cost)),
-    ];
-  };
-  for (const normal of endNormals(scene)) {
-    const goal = rootRay(scene.end.point, headingAlong(normal), leadAt(scene, scene.end));
-    for (const k of field.keepOuts) if (!k.lastSegmentMayCross) stopAt(k, goal);
-    if (goal.reach < goal.lead || root.reach < root.lead) continue;
-    const was = best.cost;
-    if (pair(root, goal, 1 + 1e-9, 0, best).some((s) => s.run(T.n1) && best.corners)) continue;
-    const searches = pair(root, goal, T.w, T.merge, best);
-    for (let n = 0; (n < T.n2 || !best.corners) && n < limits.nodes / 2 && clock() - began < limits.ms; n += 100) {
-      const done = searches.map((s) => s.run(100));
-      if (done.every(Boolean) || (done.some(Boolean) && !best.corners && n > T.n2)) break;
-      yield n / limits.nodes;
-    }
-    if (best.cost === was) continue;
-    for (let i = 1; T.pol && best.corners && i < best.corners.length - 2; i++) {
-      for (const flip of [false, true]) {
-        const c: Vec3[] = flip ? [...best.corners].reverse() : best.corners;
-        if (i >= c.length - 2) break;
-        const from = rootRay(c[i], headingAlong(directionBetween(c[i], c[i + 1])), takeoffsAt(scene, c)[i] + 1);
-        field.cast(from);
-        const b: Best = { cost: routeCost(scene, c.slice(i)) + 1e-4 * (c.length - i - 2), corners: null };
-        const old = b.cost;
-        const ss = flip
-          ? pair(root, from, 1 + 1e-9, 0, b, [], c.slice(0, i).reverse()).reverse()
-          : pair(from, goal, 1 + 1e-9, 0, b, c.slice(0, i));
-        ss[0].run(T.pol);
-        if (b.corners) {
-          best.corners = b.corners;
-          best.cost += b.cost - old;
-        }
-      }
-    }
-  }
-  return best.corners
-    ? { status: 'SOLVED', corners: best.corners }
-    : { status: 'FAILED', failure: { reason: NO_PATH_REASON, obstacleId: null, roomSide: null } };
+
+  const job = jobFor(scene, new Budget(limits, clock));
+  const failure = buriedPoint(job) ?? forcedRise(job) ?? blockedEnd(job);
+  if (failure) return { status: 'FAILED', failure };
+
+  const outcome = yield* firstRoute(job);
+  if ('corners' in outcome) return { status: 'SOLVED', corners: yield* bestRoute(job, outcome) };
+  const corners = mayRoll(job) ? yield* rolledRoute(job) : null;
+  return corners ? { status: 'SOLVED', corners } : { status: 'FAILED', failure: outcome };
 }

@@ -17,7 +17,11 @@ export function marginOf({ clearanceIn, pipe }: Scene, obstacle?: SceneObstacle)
   return Math.max(clearanceIn, obstacle?.clearanceIn ?? 0) + pipe.outsideDiaIn / 2;
 }
 
-function passageThrough(scene: Scene, obstacle: SceneObstacle, opening: SceneObstacle['openings'][number]): Passage {
+export function passageThrough(
+  scene: Scene,
+  obstacle: SceneObstacle,
+  opening: SceneObstacle['openings'][number],
+): Passage {
   const margin = marginOf(scene, obstacle);
   const through = AXIS_NAMES.indexOf(opening.through) as Axis;
   const { min, max } = openingShaft(opening);

@@ -30,6 +30,12 @@ type Rule = (scene: Scene, shape: Shape) => string | null;
 
 const is45 = (cosine: number): boolean => Math.abs(cosine - Math.SQRT1_2) < EPSILON;
 
+/** Whether a unit vector lies neither along an axis nor on a diagonal between two. */
+export function isRolled(direction: Vec3): boolean {
+  const components = direction.map(Math.abs).filter((component) => component > EPSILON);
+  return components.length > 1 && !components.every(is45);
+}
+
 const meetsTheFaces: Rule = (scene, { directions }) => {
   if (!isSamePoint(directions[0], FACE_NORMALS[scene.start.face]))
     return 'The route does not leave Start along its face.';
@@ -45,11 +51,9 @@ const turnsWithElbows: Rule = (scene, { cosines }) => {
 
 const keepsToTheDirections: Rule = (scene, { directions, cosines }) => {
   const index = directions.findIndex((direction, at) => {
-    const components = direction.map(Math.abs).filter((component) => component > EPSILON);
-    if (components.length === 1) return false;
-    if (allows45s(scene) && components.every(is45)) return false;
     const isOffset = is45(cosines[at - 1]) && is45(cosines[at]) && isSamePoint(directions[at - 1], directions[at + 1]);
-    return !(scene.rollingOffsets && isOffset);
+    if (isRolled(direction)) return !(scene.rollingOffsets && isOffset);
+    return !allows45s(scene) && direction.some((component) => is45(Math.abs(component)));
   });
   return index < 0 ? null : `Segment ${index + 1} runs at an angle that these settings do not allow.`;
 };

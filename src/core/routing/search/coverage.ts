@@ -1,46 +1,99 @@
-import { LINES } from './headings';
-import type { Ray } from './ray';
+import { EPSILON } from '../../geometry/vector';
+import type { KeepOut } from '../rules/keepOuts';
+import { gapLength } from '../space/trail';
+import { HEADINGS } from './headings';
+import { positionAlong, type Ray } from './ray';
+import { T } from './tune';
 
-interface Stretch {
-  from: number;
-  to: number;
-  base: number;
-  promise: number;
-  next: Stretch | undefined;
+/** A stretch of line that a ray has had its turns along. */
+interface Claim {
+  readonly from: number;
+  readonly to: number;
+  /** What the ray would cost at position 0 of its line. */
+  readonly cost: number;
+  readonly promise: number;
+  readonly next: Claim | undefined;
 }
 
+function mixed(hash: number, value: number): number {
+  return Math.imul((hash ^ (hash >> 15)) + Math.round(value), 0x9e3779b1) >> 2;
+}
+
+/** Remembers where the search has been, so that it passes over rays that add nothing to one close beside them. */
 export class Coverage {
-  private readonly lines = new Map<number, Stretch>();
-  private readonly width: number;
-  constructor(width: number) {
-    this.width = width;
+  private readonly claims = new Map<number, Claim>();
+  private readonly dodges = new Map<number, number>();
+  private readonly root: Ray;
+  private readonly goal: Ray;
+  private readonly widest: number;
+  private readonly narrowest: number;
+
+  /** Parallel rays in one lane count as the same. Lanes are `laneWidth` wide, and narrow toward the two ends. */
+  constructor(root: Ray, goal: Ray, laneWidth: number) {
+    this.root = root;
+    this.goal = goal;
+    this.widest = laneWidth;
+    this.narrowest = Math.max(
+      laneWidth / 8,
+      T.fl * gapLength(goal.x - root.x, goal.y - root.y, goal.z - root.z, false),
+    );
   }
 
-  /** 0 new, 1 covered with same end, 2 covered and passed */
-  claim(ray: Ray, first: number, promise: number): number {
-    const { heading, x, y, z } = ray;
-    const { width } = this;
-    const u = LINES[heading.across[0]];
-    const v = LINES[heading.across[1]];
-    const key =
-      (Math.imul(Math.round((x * u[0] + y * u[1] + z * u[2]) / width), 0x9e3779b1) +
-        Math.imul(Math.round((x * v[0] + y * v[1] + z * v[2]) / width), 0x85ebca77) +
-        Math.imul(heading.index, 0xc2b2ae3d)) >>
-      2;
-    const along = (x * heading.x + y * heading.y + z * heading.z) / heading.length;
-    const from = along + first * heading.length;
-    const to = along + ray.reach * heading.length;
-    const base = ray.cost - along;
-    const head = this.lines.get(key);
-    let result = 0;
-    for (let s = head; s; s = s.next) {
-      if (s.from <= from + width && s.to >= to - 1e-6 && s.base <= base + 1e-6 && s.promise <= promise + 1e-6) {
-        if (s.to > to + 1e-6) return 2;
-        result = 1;
-      }
+  /**
+   * Claims the ray's lane from `run` on. Where a ray that is no worse has claimed it already,
+   * says whether that one goes just as far or further.
+   */
+  claim(ray: Ray, run: number): 'CLAIMED' | 'MATCHED' | 'OUTRUN' {
+    const { heading, promise } = ray;
+    const width = this.widthAt(ray.x + run * heading.x, ray.y + run * heading.y, ray.z + run * heading.z);
+    let lane = mixed(0, heading.index + width * 1024);
+    lane = mixed(lane, positionAlong(ray, HEADINGS[heading.across[0]]) / width);
+    lane = mixed(lane, positionAlong(ray, HEADINGS[heading.across[1]]) / width);
+    const corner = positionAlong(ray, heading) / heading.length;
+    const from = corner + run * heading.length;
+    const to = corner + ray.reach * heading.length;
+    const cost = ray.cost - corner;
+    const tolerance = T.n * width;
+
+    const next = this.claims.get(lane);
+    let isMatched = false;
+    for (let claim = next; claim; claim = claim.next) {
+      if (claim.from > from + width || claim.to < to - width) continue;
+      if (claim.cost > cost + tolerance || claim.promise > promise + tolerance) continue;
+      if (claim.to > to + EPSILON) return 'OUTRUN';
+      isMatched = true;
     }
-    if (result) return result;
-    this.lines.set(key, { from, to, base, promise, next: head });
-    return 0;
+    if (isMatched) return 'MATCHED';
+    this.claims.set(lane, { from, to, cost, promise, next });
+    return 'CLAIMED';
+  }
+
+  /** False where a ray that is no worse came the same way to the same spot on the same box. */
+  claimDodge(ray: Ray, { box }: KeepOut, promise: number): boolean {
+    const { heading } = ray;
+    const run = ray.reach > 0 ? ray.reach : 0;
+    const x = ray.x + run * heading.x;
+    const y = ray.y + run * heading.y;
+    const z = ray.z + run * heading.z;
+    const width = this.widthAt(x, y, z) * T.u;
+    const way = (ray.slide * HEADINGS.length + heading.index) * HEADINGS.length + (ray.parent?.heading.index ?? 0);
+    let spot = mixed(
+      mixed(0, way),
+      box.min[0] * 7919 + box.min[1] * 3331 + box.max[2] * 1109 + box.max[1] * 97 + box.max[0] * 31,
+    );
+    spot = mixed(mixed(mixed(spot, x / width), y / width), z / width);
+    if ((this.dodges.get(spot) ?? Infinity) <= promise + T.n * width) return false;
+    this.dodges.set(spot, promise);
+    return true;
+  }
+
+  private widthAt(x: number, y: number, z: number): number {
+    const { root, goal } = this;
+    const toRoot = gapLength(x - root.x, y - root.y, z - root.z, false);
+    const toGoal = gapLength(x - goal.x, y - goal.y, z - goal.z, false);
+    const wanted = T.d * (toRoot < toGoal ? toRoot : toGoal);
+    let width = this.widest;
+    while (width > wanted && width > this.narrowest) width /= 2;
+    return width;
   }
 }

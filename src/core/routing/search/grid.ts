@@ -18,6 +18,11 @@ export function isWholeSteps(run: number, step: number): boolean {
   return stepsUp(run, step) - run <= SLACK;
 }
 
+/** The step to keep to in crossing a gap. One that is not whole steps, as after a drilled hole, is crossed freely. */
+export function stepAcross(x: number, y: number, z: number, step: number): number {
+  return isWholeSteps(x, step) && isWholeSteps(y, step) && isWholeSteps(z, step) ? step : 0;
+}
+
 /** The scene's grid step where End and every pass-through point lie on the grid, and otherwise 0. */
 export function gridStepOf({ start, end, passThrough, gridStepIn }: Scene): number {
   const isOnGrid = [...passThrough, end.point].every((point) =>

@@ -1,4 +1,4 @@
-import { AXES, dot, isSamePoint, magnitude, scale, type Vec3 } from '../../geometry/vector';
+import { AXES, dot, magnitude, type Vec3 } from '../../geometry/vector';
 
 /** One of the six axis directions or twelve in-plane diagonals. A run of 1 along it moves by (x, y, z). */
 export interface Heading {
@@ -9,31 +9,40 @@ export interface Heading {
   readonly vector: Vec3;
   /** The length of pipe in a run of 1. */
   readonly length: number;
-  /** The two of `LINES` that lie square to this heading and to each other. */
-  readonly across: readonly [number, number];
+  /** The indices of two headings that lie square to this one and to each other. */
+  readonly across: readonly number[];
 }
 
-/** One direction along each line that a pipe can lie on. */
 // prettier-ignore
-export const LINES: readonly Vec3[] = [
+const LINES: readonly Vec3[] = [
   [1, 0, 0], [0, 1, 0], [0, 0, 1],
   [1, 1, 0], [1, 0, 1], [0, 1, 1],
   [1, -1, 0], [1, 0, -1], [0, 1, -1],
 ];
 
+/** The first this many headings lie on different lines, and the rest are their reverses. */
+export const LINE_COUNT = LINES.length;
+
 export const HEADINGS: readonly Heading[] = [...LINES, ...LINES.map(([x, y, z]): Vec3 => [0 - x, 0 - y, 0 - z])].map(
   (vector, index) => {
-    const [first, second] = [...LINES.keys()].filter((line) => dot(LINES[line], vector) === 0);
+    const across = [...LINES.keys()].filter((line) => dot(LINES[line], vector) === 0).slice(0, 2);
     const [x, y, z] = vector;
-    return { index, x, y, z, vector, length: magnitude(vector), across: [first, second] };
+    return { index, x, y, z, vector, length: magnitude(vector), across };
   },
 );
 
 export function reverse(heading: Heading): Heading {
-  return HEADINGS[(heading.index + LINES.length) % HEADINGS.length];
+  return HEADINGS[(heading.index + LINE_COUNT) % HEADINGS.length];
 }
 
 /** The heading along a unit vector, which must be one of the eighteen. */
 export function headingAlong(direction: Vec3): Heading {
-  return HEADINGS.find(({ vector }) => AXES.every((axis) => vector[axis] === Math.round(direction[axis])))!;
+  const heading = HEADINGS.find(({ vector }) => AXES.every((axis) => vector[axis] === Math.round(direction[axis])));
+  if (!heading) throw new Error(`No heading runs along ${direction.join(', ')}.`);
+  return heading;
+}
+
+/** The triple product of two headings and a vector. It is zero when the three lie in one plane. */
+export function volume(a: Heading, b: Heading, x: number, y: number, z: number): number {
+  return x * (a.y * b.z - a.z * b.y) + y * (a.z * b.x - a.x * b.z) + z * (a.x * b.y - a.y * b.x);
 }

@@ -1,0 +1,87 @@
+import { openingShaft } from '../../geometry/openings';
+import { segmentsWithin, type Segment } from '../../geometry/segment';
+import { EPSILON, type Vec3 } from '../../geometry/vector';
+import { ROLE_LABELS } from '../../model/labels';
+import { ROLES, type Failure, type Role } from '../../model/route';
+import type { Job } from '../plan/job';
+import { portsAt, type Port } from '../plan/ports';
+import { blockerName, isInside, type Blocker, type KeepOut } from '../rules/keepOuts';
+import { passageThrough } from '../rules/passages';
+import { FAR_IN } from '../rules/room';
+import type { Scene } from '../scene';
+import { firstTurn, pointOn } from '../search/ray';
+import { failureBecause } from './failure';
+
+function whereItIs(scene: Scene, point: Vec3, blocker: Blocker): string {
+  const name = blockerName(blocker);
+  if (typeof blocker === 'string') return `beyond ${name}`;
+  const opening = blocker.openings.find((candidate) => isInside(point, openingShaft(candidate)));
+  if (!opening) return `${isInside(point, blocker.box) ? 'inside' : 'too close to'} ${name}`;
+  return passageThrough(scene, blocker, opening).fit === 'CLOSED'
+    ? `at an opening in ${name} that is smaller than the pipe`
+    : `too far off the center of the opening in ${name}`;
+}
+
+/** An end or a pass-through point that lies where no pipe may go. */
+export function buriedPoint(job: Job): Failure | null {
+  const { scene, field } = job;
+  const holderOf = (point: Vec3, mayCross: (keepOut: KeepOut) => boolean): Blocker | undefined => {
+    const holders = field.keepOuts.filter((keepOut) => isInside(point, keepOut.box) && !mayCross(keepOut));
+    return (holders.find(({ blocker }) => typeof blocker !== 'string' && isInside(point, blocker.box)) ?? holders[0])
+      ?.blocker;
+  };
+  for (const role of ROLES) {
+    const { point } = scene[role];
+    const holder = holderOf(point, (keepOut) =>
+      role === 'start' ? keepOut.firstSegmentMayCross : keepOut.lastSegmentMayCross,
+    );
+    if (holder) return failureBecause(`${ROLE_LABELS[role]} is ${whereItIs(scene, point, holder)}.`, holder);
+  }
+  for (const [index, point] of scene.passThrough.entries()) {
+    const isAheadOf = (role: Role): boolean =>
+      portsAt(job, role).some(({ ray }) =>
+        segmentsWithin([pointOn(ray, 0), pointOn(ray, FAR_IN)], [point, point], 2 * EPSILON),
+      );
+    const holder = holderOf(
+      point,
+      (keepOut) =>
+        (keepOut.firstSegmentMayCross && isAheadOf('start')) || (keepOut.lastSegmentMayCross && isAheadOf('end')),
+    );
+    if (!holder) continue;
+    const place = whereItIs(scene, point, holder);
+    const advice = place.startsWith('inside') ? ' Cut an opening there, or move the point.' : '';
+    return failureBecause(`Pass-through point ${index + 1} is ${place}.${advice}`, holder);
+  }
+  return null;
+}
+
+/** An end with something so close in front of it that no elbow fits. */
+export function blockedEnd(job: Job): Failure | null {
+  const { leastTakeoff, step } = job.kit;
+  for (const role of ROLES) {
+    const rays = portsAt(job, role).map(({ ray }) => ray);
+    const { stop } = rays[0];
+    if (!stop || rays.some((ray) => firstTurn(ray, leastTakeoff, step) <= ray.reach)) continue;
+    const needs = job.scene[role].straightIn > 0 ? 'its straight pipe and an elbow' : 'an elbow';
+    const isGridAtFault = rays.some((ray) => firstTurn(ray, leastTakeoff, 0) <= ray.reach);
+    const ending = isGridAtFault ? ' on the grid. Try a finer grid step.' : '.';
+    return failureBecause(
+      `${ROLE_LABELS[role]} faces ${blockerName(stop.blocker)}, with no room for ${needs}${ending}`,
+      stop.blocker,
+    );
+  }
+  return null;
+}
+
+/** Ends whose own pipes touch. One elbow might still join them, so this counts only once a search has failed. */
+export function crowdedEnds(job: Job): Failure | null {
+  const pipeAt = ({ ray }: Port): Segment => [
+    pointOn(ray, 0),
+    pointOn(ray, firstTurn(ray, job.kit.leastTakeoff, job.kit.step)),
+  ];
+  const touches = (a: Port, b: Port): boolean =>
+    [pipeAt(b), ...b.pipeBehind].some((pipe) => segmentsWithin(pipeAt(a), pipe, job.scene.pipe.outsideDiaIn));
+  const [start] = portsAt(job, 'start');
+  const isCrowded = portsAt(job, 'end').every((end) => touches(start, end) || touches(end, start));
+  return isCrowded ? failureBecause("The pipes at Start and End are in each other's way.") : null;
+}

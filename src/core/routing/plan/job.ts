@@ -1,0 +1,71 @@
+import { boxAround, boxEnlarged, type Box } from '../../geometry/box';
+import { AXES, type Vec3 } from '../../geometry/vector';
+import { MAX_END_STRAIGHT_IN } from '../../model/limits';
+import { routeCost } from '../rules/fittings';
+import { keepOutsOf, type Blocker } from '../rules/keepOuts';
+import { passagesThrough, type Passage } from '../rules/passages';
+import type { Scene } from '../scene';
+import { gridStepOf, SLACK, stepsUp } from '../search/grid';
+import { kitFor, type Kit } from '../search/kit';
+import { cellOf, type Cell } from '../space/cells';
+import { Field } from '../space/field';
+import { wallsAmong } from '../space/walls';
+import type { Budget } from './budget';
+
+/** Makes fewer elbows win among routes that cost the same. */
+const TIE_BREAK_IN = 1e-4;
+
+/** What the searches of one solve share. */
+export interface Job {
+  readonly scene: Scene;
+  readonly kit: Kit;
+  readonly field: Field;
+  readonly budget: Budget;
+  /** The openings that a route must leave the grid for, or that have no width to spare. */
+  readonly narrowPassages: ReadonlyMap<Blocker, readonly Passage[]>;
+  readonly wallSpace: () => Cell;
+}
+
+function boundsOf({ start, end, passThrough, obstacles }: Scene): Box {
+  const points = boxAround([start.point, end.point, ...passThrough]);
+  const min: [number, number, number] = [...points.min];
+  const max: [number, number, number] = [...points.max];
+  for (const { box } of obstacles) {
+    for (let axis = 0; axis < 3; axis++) {
+      if (box.min[axis] < min[axis]) min[axis] = box.min[axis];
+      if (box.max[axis] > max[axis]) max[axis] = box.max[axis];
+    }
+  }
+  return { min, max };
+}
+
+function isNarrow(scene: Scene, { through, box, fit }: Passage): boolean {
+  const step = gridStepOf(scene);
+  if (fit === 'CLOSED' || step === 0) return fit === 'CENTERED';
+  const { point } = scene.start;
+  return AXES.some(
+    (axis) => axis !== through && point[axis] + stepsUp(box.min[axis] - point[axis], step) > box.max[axis] + SLACK,
+  );
+}
+
+/** The space between these boxes, out to well beyond the furthest that an end's straight pipe can reach. */
+export function spaceAround(field: Field, boxes: readonly Box[]): Cell {
+  return cellOf(boxEnlarged(field.bounds, 2 * MAX_END_STRAIGHT_IN), boxes);
+}
+
+export function jobFor(scene: Scene, budget: Budget): Job {
+  const field = new Field(keepOutsOf(scene), boundsOf(scene));
+  const narrowPassages = new Map<Blocker, Passage[]>();
+  for (const obstacle of scene.obstacles.filter(({ openings }) => openings.length > 0)) {
+    const passages = passagesThrough(scene, obstacle).filter((passage) => isNarrow(scene, passage));
+    if (passages.length > 0) narrowPassages.set(obstacle, passages);
+  }
+  let walls: Cell | undefined;
+  const wallSpace = (): Cell => (walls ??= spaceAround(field, wallsAmong(field.keepOuts)));
+  return { scene, kit: kitFor(scene, TIE_BREAK_IN), field, budget, narrowPassages, wallSpace };
+}
+
+/** The cost that the job's searches minimize. */
+export function costOf({ scene, kit }: Job, corners: readonly Vec3[]): number {
+  return routeCost(scene, corners) + kit.surcharge * (corners.length - 2);
+}

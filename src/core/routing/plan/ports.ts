@@ -1,0 +1,46 @@
+import { FACE_NORMALS } from '../../geometry/face';
+import type { Segment } from '../../geometry/segment';
+import type { Vec3 } from '../../geometry/vector';
+import type { Role } from '../../model/route';
+import { endNormals, existingPipe } from '../rules/ends';
+import { leadAt } from '../rules/fittings';
+import { stepsUp } from '../search/grid';
+import { headingAlong, type Heading } from '../search/headings';
+import { positionAlong, rootRay, shortestRun, type Ray } from '../search/ray';
+import { entryInto, highOf, stopAt } from '../space/field';
+import type { Job } from './job';
+
+/** Where a leg begins or finishes. Its ray points into the leg. */
+export interface Port {
+  readonly ray: Ray;
+  /** The pipe that is already fixed on the other side, nearest first. */
+  readonly pipeBehind: readonly Segment[];
+}
+
+/** One port, or two for an End that Force Align lets the route enter from either side. */
+export function portsAt({ scene, field, kit }: Job, role: Role): Port[] {
+  const { point, face } = scene[role];
+  return (role === 'start' ? [FACE_NORMALS[face]] : endNormals(scene)).map((normal) => {
+    const ray = rootRay(point, headingAlong(normal), leadAt(scene, scene[role]));
+    const crossed: { entry: number; exit: number }[] = [];
+    for (const keepOut of field.keepOuts) {
+      const { box } = keepOut;
+      if (!(role === 'start' ? keepOut.firstSegmentMayCross : keepOut.lastSegmentMayCross)) stopAt(keepOut, ray);
+      else
+        crossed.push({ entry: entryInto(box, ray), exit: highOf(box, ray.heading) - positionAlong(ray, ray.heading) });
+    }
+    // Only the end's own segment may be in these, so the first elbow stands beyond them.
+    for (const { entry, exit } of crossed.sort((a, b) => a.entry - b.entry)) {
+      const first = Math.max(ray.earliestTurn, shortestRun(ray, kit.leastTakeoff, kit.step));
+      if (entry < first && exit > first) ray.earliestTurn = stepsUp(exit, kit.step);
+    }
+    return { ray, pipeBehind: [existingPipe(point, normal)] };
+  });
+}
+
+/** A port in the middle of a route. `lead` is the least pipe from it to the nearest elbow's face. */
+export function portThrough({ field }: Job, point: Vec3, heading: Heading, lead: number): Port {
+  const ray = rootRay(point, heading, lead);
+  field.cast(ray);
+  return { ray, pipeBehind: [] };
+}
