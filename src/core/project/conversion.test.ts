@@ -4,7 +4,7 @@ import { catalogEntry } from '../catalog/catalog';
 import { convertRoute, unlockRoute } from './conversion';
 import { setCustomFitting } from './fittingEdits';
 import { deleteRoute, updateRoute } from './routeEdits';
-import { saveObstacle } from './siteEdits';
+import { saveObstacle, setRoom } from './siteEdits';
 import { clashesOf, cutBlockerOf } from './standing';
 
 const PVC_2 = { material: 'PVC', size: '2' };
@@ -75,4 +75,20 @@ test.each([
   expect(edited.routes[0].status).toBe('CONVERTED');
   expect(cutBlockerOf(edited, edited.routes[0])?.kind ?? null).toBe(blocker);
   expect(unlockRoute(edited, hot.id).routes[0].status).toBe(statusOnceUnlocked);
+});
+
+test('a converted route may not be cut from once the ceiling has come down on it', () => {
+  const arch = aRoute({ start: { face: '+Z' }, end: { point: [48, 0, 0], face: '+Z' } });
+  const built = convertRoute(
+    solvedAlong(aProject({ routes: [arch] }), arch, [
+      [0, 0, 0],
+      [0, 0, 90],
+      [48, 0, 90],
+      [48, 0, 0],
+    ]),
+    arch.id,
+    newId,
+  );
+  expect(cutBlockerOf(setRoom(built, { maxZ: 91.25 }), built.routes[0])).toBeNull();
+  expect(cutBlockerOf(setRoom(built, { maxZ: 91 }), built.routes[0])).toEqual({ kind: 'ROOM_CHANGED' });
 });

@@ -11,6 +11,7 @@ export type CutBlocker =
   | { kind: 'UNSOLVED' }
   | { kind: 'STALE' }
   | { kind: 'DIMENSIONS_CHANGED' }
+  | { kind: 'ROOM_CHANGED' }
   | { kind: 'OBSTACLE_HIT'; obstacle: SceneObstacle };
 
 /** Why the route may not be cut from or exported, or null where it may. */
@@ -23,6 +24,7 @@ export function cutBlockerOf(project: Project, route: Route): CutBlocker | null 
   // A converted route is locked, so it does not go stale when the job changes around it.
   const { corners, dimensions } = route.solution;
   if (!dequal(dimensions, scene.pipe)) return { kind: 'DIMENSIONS_CHANGED' };
+  if (checkRoute({ ...scene, obstacles: [], clearanceIn: 0 }, corners)) return { kind: 'ROOM_CHANGED' };
   const obstacle = obstacleHitBy(corners, dimensions.outsideDiaIn, scene.obstacles);
   return obstacle && { kind: 'OBSTACLE_HIT', obstacle };
 }

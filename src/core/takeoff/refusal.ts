@@ -44,6 +44,8 @@ function blockerText(blocker: CutBlocker): string {
       return 'was solved before the job changed, so its cuts may be wrong. Re-solve it first.';
     case 'DIMENSIONS_CHANGED':
       return 'was solved with other fitting dimensions. Unlock and re-solve it first.';
+    case 'ROOM_CHANGED':
+      return 'no longer fits in the room. Unlock and re-solve it first.';
     case 'OBSTACLE_HIT':
       return `now runs into “${blocker.obstacle.name}”. Unlock and re-solve it first.`;
   }

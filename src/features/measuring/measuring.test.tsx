@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { DeviceMotion } from 'expo-sensors';
@@ -21,9 +20,6 @@ jest.mock('expo-sensors', () => {
   const addListener = (listener) => listeners.add(listener) && { remove: () => listeners.delete(listener) };
   return { DeviceMotion: { listeners, addListener, setUpdateInterval() {}, isAvailableAsync: async () => true } };
 });
-
-// Each test gets new fake timers, and the app would otherwise keep the first test's.
-beforeEach(() => notifyManager.setScheduler((notify) => queueMicrotask(notify)));
 
 const hardwareInUse = () => [screen.UNSAFE_queryAllByType('CameraView').length, DeviceMotion.listeners.size];
 

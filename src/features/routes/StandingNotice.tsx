@@ -60,6 +60,8 @@ function causeOf(blocker: Exclude<CutBlocker, { kind: 'UNSOLVED' }>): string {
       return 'The route or the site has changed since the last solve.';
     case 'DIMENSIONS_CHANGED':
       return 'The fitting dimensions have changed since this route was converted.';
+    case 'ROOM_CHANGED':
+      return 'A side of the room now runs into this pipe.';
     case 'OBSTACLE_HIT':
       return `“${blocker.obstacle.name}” now runs into this pipe.`;
   }

@@ -14,7 +14,7 @@ import { ToastProvider } from '@/ui/Toast';
 import { StoreProvider } from './StoreProvider';
 
 // By default a change reaches the screens a timer later, so one that opens after a save would first show the old data.
-notifyManager.setScheduler(queueMicrotask);
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 function createQueryClient(): QueryClient {
   // The data is on the device: it needs no network, and changes only when the app changes it.
