@@ -3,15 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { fittingEntry } from '@/core/catalog/catalog';
 import { isInUse, PIPE_TYPES } from '@/core/catalog/inUse';
-import { MATERIAL_LABELS, pipeTypeLabel } from '@/core/model/labels';
-import { MATERIALS, type Material, type PipeType } from '@/core/model/pipe';
+import { pipeTypeLabel } from '@/core/model/labels';
+import { type Material, type PipeType } from '@/core/model/pipe';
 import { dimensionFigures } from '@/core/takeoff/text';
 import type { ProjectProps } from '@/features/projects/withProject';
 import { projectPath } from '@/features/shell/paths';
-import { Choice } from '@/ui/Choice';
 import { Row } from '@/ui/layout';
 import { useLengths } from '@/ui/length/useLengths';
 import { ListRow } from '@/ui/ListRow';
+import { MaterialChoice } from '@/ui/MaterialChoice';
 import { List } from '@/ui/Panel';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
@@ -57,13 +57,7 @@ export function FittingsScreen({ project }: ProjectProps): ReactNode {
         </Section>
       )}
       <Section title="Other pipe">
-        <Choice
-          label="Material"
-          options={MATERIALS}
-          labelOf={(option) => MATERIAL_LABELS[option]}
-          value={material}
-          onChange={setMaterial}
-        />
+        <MaterialChoice value={material} onChange={setMaterial} />
         <List>{PIPE_TYPES.filter((type) => type.material === material && !inUse.includes(type)).map(rowFor)}</List>
       </Section>
       {edited && <DimensionsSheet project={project} type={edited} onSaved={close} onClose={close} />}

@@ -3,16 +3,16 @@ import type { FieldErrors } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { isInUse, PIPE_TYPES } from '@/core/catalog/inUse';
-import { MATERIAL_LABELS, pipeTypeLabel } from '@/core/model/labels';
-import { isSamePipeType, MATERIALS, type Material, type PipeType } from '@/core/model/pipe';
+import { pipeTypeLabel } from '@/core/model/labels';
+import { isSamePipeType, type Material, type PipeType } from '@/core/model/pipe';
 import { setPrices } from '@/core/pricing/prices';
 import { useEditProject } from '@/features/projects/useEditProject';
 import type { ProjectProps } from '@/features/projects/withProject';
 import { projectPath } from '@/features/shell/paths';
 import { useDevices } from '@/features/shell/services';
-import { Choice } from '@/ui/Choice';
 import { FormScreen } from '@/ui/FormScreen';
 import { useLengths } from '@/ui/length/useLengths';
+import { MaterialChoice } from '@/ui/MaterialChoice';
 import { Panel } from '@/ui/Panel';
 import { Section } from '@/ui/Section';
 import { FormTextField } from '@/ui/TextField';
@@ -79,13 +79,7 @@ export function PricesScreen({ project }: ProjectProps): ReactNode {
       </Panel>
       {leading.length > 0 && <Section title="In this project">{leading.map(panelFor)}</Section>}
       <Section title="Other pipe">
-        <Choice
-          label="Material"
-          options={MATERIALS}
-          labelOf={(option) => MATERIAL_LABELS[option]}
-          value={material}
-          onChange={setMaterial}
-        />
+        <MaterialChoice value={material} onChange={setMaterial} />
         {others.filter((type) => type.material === material).map(panelFor)}
       </Section>
     </FormScreen>
