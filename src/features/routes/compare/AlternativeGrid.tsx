@@ -20,7 +20,8 @@ interface Props {
 export function AlternativeGrid({ alternatives, onChoose }: Props): ReactNode {
   const styles = useStyles();
   const { unit } = useLengths();
-  const width = useIsWide() ? '25%' : '50%';
+  const isWide = useIsWide();
+  const width = `${100 / (isWide ? Math.max(3, alternatives.length) : Math.min(2, alternatives.length))}%` as const;
   return (
     <Row wrap gap="none" align="stretch" style={styles.grid}>
       {alternatives.map((alternative) => {
@@ -31,7 +32,7 @@ export function AlternativeGrid({ alternatives, onChoose }: Props): ReactNode {
         return (
           <View key={label} role="group" aria-label={label} style={[styles.cell, { width }]}>
             <View style={[styles.card, isCurrent && styles.current]}>
-              <View style={styles.picture}>
+              <View style={[styles.picture, { aspectRatio: isWide ? 1 : 5 / 4 }]}>
                 <RoutePicture project={alternative.project} route={alternative.route} />
                 <View style={styles.flag}>{isCurrent && <Badge mood="success" label="In use" />}</View>
               </View>
@@ -81,7 +82,7 @@ const useStyles = themedStyles((colors) => ({
     overflow: 'hidden',
   },
   current: { borderColor: colors.ink },
-  picture: { aspectRatio: 5 / 4, backgroundColor: colors.canvas },
+  picture: { backgroundColor: colors.canvas },
   flag: { position: 'absolute', top: SPACE.xs, left: SPACE.xs },
   body: { flexGrow: 1, padding: SPACE.sm },
   rest: { flexGrow: 1 },

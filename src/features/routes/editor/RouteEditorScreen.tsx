@@ -12,6 +12,7 @@ import { projectPath, routePath, type RoutePage } from '@/features/shell/paths';
 import { SitePreview } from '@/features/viewer/SitePreview';
 import { LeaveGuard } from '@/ui/LeaveGuard';
 import { Screen } from '@/ui/Screen';
+import { SPACE } from '@/ui/theme';
 
 import { StandingNotice } from '../StandingNotice';
 import { StatusBadge } from '../StatusBadge';
@@ -59,7 +60,11 @@ export function RouteEditorScreen({ project, route }: RouteProps): ReactNode {
       title={route.name}
       subtitle={project.name}
       parent={projectPath(project.id)}
-      actions={<StatusBadge status={route.status} />}
+      actions={
+        <View style={{ marginRight: SPACE.sm, maxWidth: '45%' }}>
+          <StatusBadge status={route.status} />
+        </View>
+      }
       picture={<SitePreview project={project} routeId={route.id} />}
       pictureHeight={170}
       scrollRef={scrollRef}
