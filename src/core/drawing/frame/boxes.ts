@@ -15,18 +15,26 @@ export interface SeenBox {
   readonly bounds: Rect;
 }
 
+function moved(from: Pixel, by: Pixel): Pixel {
+  return [from[0] + by[0], from[1] + by[1]];
+}
+
+/** The edge that leaves the near corner along an axis. */
+function edgeOf({ right, down, toward, scale }: Projection, { min, max }: Box, marginIn: number, axis: number): Pixel {
+  const length = (max[axis] - min[axis] + 2 * marginIn) * (toward[axis] > 0 ? -scale : scale);
+  return [right[axis] * length, down[axis] * length];
+}
+
 export function seenBox(projection: Projection, box: Box, marginIn: number): SeenBox {
-  const { right, down, toward, scale } = projection;
-  const nearOn = (axis: number): number => (toward[axis] > 0 ? box.max[axis] + marginIn : box.min[axis] - marginIn);
-  const edgeOn = (axis: number): Pixel => {
-    const length = (box.max[axis] - box.min[axis] + 2 * marginIn) * (toward[axis] > 0 ? -scale : scale);
-    return [right[axis] * length, down[axis] * length];
-  };
-  const moved = (from: Pixel, by: Pixel): Pixel => [from[0] + by[0], from[1] + by[1]];
-  const near = projectPoint(projection, [nearOn(0), nearOn(1), nearOn(2)]);
-  const x = edgeOn(0);
-  const y = edgeOn(1);
-  const z = edgeOn(2);
+  const { toward } = projection;
+  const near = projectPoint(projection, [
+    toward[0] > 0 ? box.max[0] + marginIn : box.min[0] - marginIn,
+    toward[1] > 0 ? box.max[1] + marginIn : box.min[1] - marginIn,
+    toward[2] > 0 ? box.max[2] + marginIn : box.min[2] - marginIn,
+  ]);
+  const x = edgeOf(projection, box, marginIn, 0);
+  const y = edgeOf(projection, box, marginIn, 1);
+  const z = edgeOf(projection, box, marginIn, 2);
   const alongX = moved(near, x);
   const alongY = moved(near, y);
   const alongZ = moved(near, z);

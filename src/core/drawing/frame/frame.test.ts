@@ -2,10 +2,11 @@ import fc from 'fast-check';
 
 import { anObstacle, aProject, aRoute, newId } from '@test/builders';
 import { pictureOf, viewAngles } from '@test/drawing';
-import { jobWith } from '@test/runs';
+import { anyJob, jobWith } from '@test/runs';
 
 import { convertRoute } from '../../project/conversion';
-import { QUICK_VIEWS } from '../projection';
+import { projectionOf, QUICK_VIEWS } from '../projection';
+import { drawFrame } from './frame';
 
 const EAST = [
   [0, 0, 12],
@@ -103,6 +104,15 @@ test('a run has no gap and no broken number from any side, end on included', () 
     expect(Object.values(picture.sheet).filter((path) => !/^(M[-\d AZ]+)*$/.test(path))).toEqual([]);
     expect(centerLine.filter((point) => paintsAt(picture, point, ['PVC']).length === 0)).toEqual([]);
   });
+});
+
+test('any job gives well-formed paths at any zoom, since a phone throws on one that is not', () => {
+  const property = fc.property(anyJob, viewAngles(), fc.constantFrom(0, 0.004, 2, 160), ({ project }, angle, scale) => {
+    const { scenery } = pictureOf(project, angle);
+    const projection = projectionOf({ ...angle, target: [0, 0, 0], scale }, { width: 360, height: 540 });
+    expect(Object.values(drawFrame(scenery, 8, projection).sheet).join('')).toMatch(/^[-\d MAZ]+$/);
+  });
+  fc.assert(property, { seed: 11, numRuns: 16 });
 });
 
 test('only the selected segment is highlighted', () => {

@@ -93,6 +93,6 @@ export function drawAxes(sheet: Sheet, projection: Projection): void {
     const at = stepFrom(tip, isEndOn ? [-0.9, 0.9] : heading(center, tip), 8, 0);
     const letter = LETTERS[axis].map((line) => linePath(line.map((to) => [at[0] + to[0], at[1] + to[1]])));
     draw(sheet, `axis-${name}`, linePath([center, tip]) + letter.join('') + (isEndOn ? circlePath(tip, 2) : ''));
-    draw(sheet, `origin-${name}`, linePath([origin, stepFrom(origin, way, 16, 0)]));
+    draw(sheet, 'origin', linePath([origin, stepFrom(origin, way, 12, 0)]));
   });
 }

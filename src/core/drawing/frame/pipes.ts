@@ -2,7 +2,7 @@
 
 import type { Vec3 } from '../../geometry/vector';
 import type { Scenery } from '../model/types';
-import { linePath, polygonPath } from '../paths';
+import { linePath, polygonPath, type Pixel } from '../paths';
 import { projectPoint, type Projection } from '../projection';
 import type { SeenBox } from './boxes';
 import { pieceCoverage, stackDepths } from './depthOrder';
@@ -61,7 +61,12 @@ export function drawPipes(
   const depths = stackDepths(runs.flat(), pieceCoverage);
   let index = 0;
   for (const pieces of runs) {
-    const bounds = rectAround(pieces.flatMap(({ outline }) => outline));
+    const bounds = rectAround(
+      pieces.flatMap(({ bounds: { left, top, right, bottom } }): Pixel[] => [
+        [left, top],
+        [right, bottom],
+      ]),
+    );
     const nearby = boxes.filter((box) => rectsOverlap(bounds, box.bounds));
     for (const piece of pieces) {
       const slot = Math.min(depths[index++], slotCount - 1);

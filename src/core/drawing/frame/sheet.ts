@@ -31,7 +31,7 @@ export type Layer =
   | 'passThrough'
   | 'clashes'
   | 'marker'
-  | `origin-${AxisName}`
+  | 'origin'
   | 'compass'
   | `axis-${AxisName}`;
 

@@ -14,7 +14,8 @@ export const STUB_IN = 6;
 const UNSIZED = { outsideDiaIn: 1, socketDepthIn: 0.75 };
 
 const SMALLEST_SOCKET_PX = 2.5;
-const SMALLEST_STICK_PX = 50;
+/** Couplings closer than this would make a run look like a string of beads. */
+const SMALLEST_STICK_PX = { subject: 50, other: 200 };
 
 /** The pipe as the route now describes it, which a stale solution may not match. */
 export function pipeSizeOf(project: Project, { material, size }: Route): typeof UNSIZED {
@@ -96,7 +97,7 @@ export function pipeworkOf(project: Project, route: Route, isSubject: boolean): 
   const withoutCouplings = fittings.filter(({ kind }) => kind !== 'COUPLING');
   const tiers = [
     tier(SMALLEST_SOCKET_PX / dimensions.socketDepthIn, runSolids(takeoff, fittings, true)),
-    tier(SMALLEST_STICK_PX / stockIn, runSolids(takeoff, fittings, false)),
+    tier(SMALLEST_STICK_PX[isSubject ? 'subject' : 'other'] / stockIn, runSolids(takeoff, fittings, false)),
     tier(0, runSolids(takeoff, withoutCouplings, false)),
   ];
   return { radius, isSubject, tiers };

@@ -124,7 +124,7 @@ function markLayers({ model }: Scenery, colors: Colors): PaintedLayer[] {
 export function layersOf(scenery: Scenery, slotCount: number, inks: DrawingColors, colors: Colors): PaintedLayer[] {
   return [
     ...roomLayers(scenery, inks),
-    ...AXIS_NAMES.map((name): PaintedLayer => [`origin-${name}`, line(colors.axis[name], 1.5, 0.7)]),
+    ['origin', line(colors.muted, 1.5)],
     ...obstacleLayers(scenery, inks, colors),
     ...pipeLayers(scenery, slotCount, inks),
     ...markLayers(scenery, colors),
