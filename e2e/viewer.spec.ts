@@ -4,7 +4,7 @@ import { anObstacle, aProject, aRoute } from '@test/builders';
 import { jobWith } from '@test/runs';
 
 import { expectAccessible } from './support/access';
-import { button, expectScreen, field, fromMenu, goBack, row, solve } from './support/app';
+import { button, expectScreen, field, fromMenu, goBack, row } from './support/app';
 import { openProject } from './support/files';
 import {
   axesOnScreen,
@@ -157,11 +157,13 @@ test('the site opens what is tapped, and an edit there leaves the route stale, w
   expect([await drawn(page, /^PVC-/), await drawn(page, /^stale-/)]).toEqual(['', expect.stringContaining('M')]);
 });
 
-test('a preview turns sideways but lets the page scroll, and a failed solve shows what is to blame', async ({
+test('a preview turns sideways but lets the page scroll, and a failed route shows what is to blame', async ({
   page,
 }) => {
   const tank = anObstacle([38, 26, 0], [60, 46, 30], { name: 'Tank' });
-  await openProject(page, aProject({ routes: [aRoute({ end: { point: [48, 36, 12] } })], obstacles: [tank] }));
+  const failure = { reason: 'End is inside "Tank".', obstacleId: tank.id, roomSide: null };
+  const route = aRoute({ end: { point: [48, 36, 12] }, status: 'FAILED', failure });
+  await openProject(page, aProject({ routes: [route], obstacles: [tank] }));
   await row(page, 'Route 1').click();
   await expectScreen(page, 'Route 1');
   const corner = await axesOnScreen(page);
@@ -173,7 +175,7 @@ test('a preview turns sideways but lets the page scroll, and a failed solve show
   expect((await middle(page))[1]).toBeLessThan(before - 30);
   expect(await axesOnScreen(page)).toEqual(turned);
 
-  await solve(page);
+  await page.goto(`${page.url()}/view`);
   expect(await texts(page)).toEqual(['Start +X', 'End −Y', 'Tank']);
   expect(await drawn(page, /^fault-/)).not.toBe('');
 });

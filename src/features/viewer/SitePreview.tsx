@@ -1,4 +1,5 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 
 import { useIsWide } from '@/ui/theme';
 
@@ -6,7 +7,11 @@ import { Viewer, type ViewerProps } from './Viewer';
 
 const MemoizedViewer = memo(Viewer);
 
-/** The picture beside an editor. It follows an edit a moment late, so that typing and saving never wait for it. */
+/** The picture beside an editor. It follows an edit a moment late, so that typing never waits, and not while covered. */
 export function SitePreview(props: ViewerProps): ReactNode {
-  return <MemoizedViewer {...useDeferredValue(props)} isInPage={!useIsWide()} />;
+  const latest = useDeferredValue(props);
+  const isFocused = useIsFocused();
+  const [shown, setShown] = useState(latest);
+  if (isFocused && shown !== latest) setShown(latest);
+  return <MemoizedViewer {...shown} isInPage={!useIsWide()} />;
 }

@@ -53,7 +53,7 @@ export function Viewer(props: Props): ReactNode {
   const camera = useCamera(model, viewport, isCovered ? calloutSize.height : 0);
   const { resting, controls } = camera;
   const view = VIEW_NAMES.find((name) => resting && isAtView(resting, name));
-  const fit = (): void => scheduleOnUI(controls.fit, null);
+  const fit = (): void => scheduleOnUI(controls.fit, null, true);
 
   const segmentCount = (model.subjectLine?.corners.length ?? 1) - 1;
   const select = segmentCount > 0 ? onSelectSegment : undefined;
@@ -101,7 +101,7 @@ export function Viewer(props: Props): ReactNode {
       {!isInPage && (
         <ViewBar
           view={view}
-          onView={(chosen) => scheduleOnUI(controls.fit, QUICK_VIEWS[chosen])}
+          onView={(chosen) => scheduleOnUI(controls.fit, QUICK_VIEWS[chosen], true)}
           onFit={fit}
           switches={[
             ...(model.shellIn > 0 ? [{ label: 'Shells', isOn: wantsShells, onChange: setShells }] : []),

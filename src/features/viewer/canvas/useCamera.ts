@@ -3,6 +3,7 @@ import { Easing, useDerivedValue, useSharedValue, withTiming, type DerivedValue 
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { afterMove, cameraBetween, framing, shifted, type Move } from '@/core/drawing/camera';
+import { CROWD } from '@/core/drawing/frame/blocks';
 import type { SiteModel } from '@/core/drawing/model/types';
 import { pivotNearness } from '@/core/drawing/picking';
 import {
@@ -32,7 +33,7 @@ export interface CameraControls {
   /** Makes whatever is at the middle of the picture the point to orbit. Nothing moves. */
   takeHold: () => void;
   /** Frames the subject, from the given angle or else the present one. */
-  fit: (angle: ViewAngle | null) => void;
+  fit: (angle: ViewAngle | null, glides: boolean) => void;
 }
 
 export interface LiveCamera {
@@ -71,13 +72,13 @@ export function useCamera(model: SiteModel, measured: Viewport | null, coveredPx
         requestAnimationFrame(() => isStillTheGoal() && flight.set({ from: to, to }));
       }
     };
-    const fit = (angle: ViewAngle | null): void => {
+    const fit = (angle: ViewAngle | null, glides: boolean): void => {
       'worklet';
       const isPlaced = goal.get().scale > 0;
       const to = framing(framed, angle ?? goal.get(), viewport, coveredPx);
       isFitted.set(true);
       if (!isPlaced) flight.set({ from: to, to });
-      fly(to, isPlaced);
+      fly(to, isPlaced && glides);
       scheduleOnRN(setResting, to);
     };
     return { fly, fit };
@@ -98,11 +99,13 @@ export function useCamera(model: SiteModel, measured: Viewport | null, coveredPx
     return { move: make(false), glide: make(true), takeHold, fit };
   }, [camera, fit, fly, goal, isFitted, model, projection, viewport]);
 
+  // Gliding over a crowd of boxes would take time from whoever is typing beside the picture.
+  const isLight = model.blocks.length <= CROWD;
   // A changed subject is always framed anew. A changed picture size is, unless the user has chosen a framing.
   useEffect(() => isFitted.set(true), [framed, isFitted]);
   useEffect(() => {
-    if (measured) scheduleOnUI(() => isFitted.get() && fit(null));
-  }, [fit, isFitted, measured]);
+    if (measured) scheduleOnUI(() => isFitted.get() && fit(null, isLight));
+  }, [fit, isFitted, isLight, measured]);
 
   return { projection, resting, controls };
 }
