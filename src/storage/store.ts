@@ -38,13 +38,17 @@ export class Store {
     return this.enqueue(async () => (await this.read(id))?.project ?? null);
   }
 
+  /** One that is damaged comes back as null, so that it does not keep the others from being read. */
+  async loadProjects(ids: readonly string[]): Promise<(Project | null)[]> {
+    const allRows = await this.enqueue(() => readProjectRows(this.database, ids));
+    const outcomes = await Promise.allSettled(allRows.map(async (rows) => projectFromRows(rows)));
+    return outcomes.map((outcome) => (outcome.status === 'fulfilled' ? outcome.value : null));
+  }
+
   /** Stores projects whose ids are all new: every one of them, or none. */
   addProjects(projects: readonly Project[]): Promise<void> {
-    return this.write(async () => {
-      for (const project of projects) {
-        await writeProjectRows(this.database, null, projectToRows(v.parse(ProjectSchema, project)));
-      }
-    });
+    const checkedRows = (project: Project): ProjectRows => projectToRows(v.parse(ProjectSchema, project));
+    return this.write(() => writeProjectRows(this.database, [], projects.map(checkedRows)));
   }
 
   /** Applies the edit to the project as it stands when its turn comes, and writes only what that changed. */
@@ -57,9 +61,9 @@ export class Store {
 
       const project = { ...edited, updatedAt: new Date().toISOString() };
       v.assert(ProjectSchema, project);
-      const rows = projectToRows(project);
+      const rows = projectToRows(project, before.rows);
       await inTransaction(this.database, async () => {
-        await writeProjectRows(this.database, before.rows, rows);
+        await writeProjectRows(this.database, [before.rows], [rows]);
         const [earlier, later] = [before.project, project].map(({ customFittings }) => customFittings.map(fittingRow));
         await writeDifference(this.database, 'rememberedFittings', earlier, later);
       });
@@ -94,7 +98,7 @@ export class Store {
 
   private async read(id: string): Promise<StoredProject | null> {
     if (this.current?.project.id === id) return this.current;
-    const rows = await readProjectRows(this.database, id);
+    const [rows] = await readProjectRows(this.database, [id]);
     if (rows.projects.length === 0) return null;
     this.current = { project: projectFromRows(rows), rows };
     return this.current;

@@ -1,57 +1,73 @@
-import { dequal } from 'dequal';
-
+import { groupBy } from '@/core/collections';
 import type { Database, SqlValue } from '@/devices/database.types';
 
 export type Row = { id: string } & Record<string, SqlValue>;
 
-const OF_ROUTES = 'routeId IN (SELECT id FROM routes WHERE projectId = ?)';
+const OF_PROJECT = { join: '', projectId: 'projectId' };
+const OF_ROUTE = { join: 'JOIN routes ON routes.id = routeId', projectId: 'routes.projectId' };
 
-/** How each table's rows are found for one project. Parents come before their children. */
-const PROJECT_FILTERS = {
-  projects: 'id = ?',
-  routes: 'projectId = ? ORDER BY seq',
-  nodes: OF_ROUTES,
-  passThroughPoints: `${OF_ROUTES} ORDER BY seq`,
-  inlineFittings: `${OF_ROUTES} ORDER BY seq`,
-  segments: `${OF_ROUTES} ORDER BY seq`,
-  fittingUses: OF_ROUTES,
-  obstacles: 'projectId = ? ORDER BY seq',
-  openings: 'obstacleId IN (SELECT id FROM obstacles WHERE projectId = ?) ORDER BY seq',
-  prices: 'projectId = ? ORDER BY seq',
-  customFittings: 'projectId = ? ORDER BY seq',
+/** How each table's rows lead to their project. Parents come before their children. */
+const PROJECT_LINKS = {
+  projects: { join: '', projectId: 'id' },
+  routes: OF_PROJECT,
+  nodes: OF_ROUTE,
+  passThroughPoints: OF_ROUTE,
+  inlineFittings: OF_ROUTE,
+  segments: OF_ROUTE,
+  fittingUses: OF_ROUTE,
+  obstacles: OF_PROJECT,
+  openings: { join: 'JOIN obstacles ON obstacles.id = obstacleId', projectId: 'obstacles.projectId' },
+  prices: OF_PROJECT,
+  customFittings: OF_PROJECT,
 };
 
-type ProjectTable = keyof typeof PROJECT_FILTERS;
+type ProjectTable = keyof typeof PROJECT_LINKS;
 type Table = ProjectTable | 'rememberedFittings' | 'settings';
 export type ProjectRows = Record<ProjectTable, Row[]>;
 
-const PROJECT_TABLES = Object.keys(PROJECT_FILTERS) as ProjectTable[];
+const PROJECT_TABLES = Object.keys(PROJECT_LINKS) as ProjectTable[];
 
 // Keeps a statement far below SQLite's limit of 32,766 parameters.
 const ROWS_PER_STATEMENT = 400;
 
-export async function readProjectRows(database: Database, projectId: string): Promise<ProjectRows> {
-  const rows: Partial<ProjectRows> = {};
-  for (const table of PROJECT_TABLES) {
-    rows[table] = await database.getAllAsync<Row>(`SELECT * FROM ${table} WHERE ${PROJECT_FILTERS[table]}`, [
-      projectId,
-    ]);
-  }
-  return rows as ProjectRows;
+function eachTable(rowsOf: (table: ProjectTable) => Row[]): ProjectRows {
+  return Object.fromEntries(PROJECT_TABLES.map((table) => [table, rowsOf(table)])) as ProjectRows;
 }
 
-export async function writeProjectRows(
-  database: Database,
-  before: ProjectRows | null,
-  after: ProjectRows,
-): Promise<void> {
-  for (const table of PROJECT_TABLES) await writeDifference(database, table, before?.[table] ?? [], after[table]);
+/** The rows of each project, in the order asked. It takes one statement for each table, however many projects. */
+export async function readProjectRows(database: Database, projectIds: readonly string[]): Promise<ProjectRows[]> {
+  const byProject = new Map<ProjectTable, Map<SqlValue, Row[]>>();
+  await Promise.all(
+    PROJECT_TABLES.map(async (table) => {
+      const { join, projectId } = PROJECT_LINKS[table];
+      const rows = await database.getAllAsync<Row>(
+        `SELECT ${table}.*, ${projectId} AS owner FROM ${table} ${join} WHERE owner IN (SELECT value FROM json_each(?))`,
+        [JSON.stringify(projectIds)],
+      );
+      byProject.set(
+        table,
+        groupBy(rows.sort(bySeq), ({ owner }) => owner),
+      );
+    }),
+  );
+  return projectIds.map((id) => eachTable((table) => byProject.get(table)?.get(id) ?? []));
+}
+
+function bySeq(a: Row, b: Row): number {
+  return Number(a.seq ?? 0) - Number(b.seq ?? 0);
+}
+
+export async function writeProjectRows(database: Database, before: ProjectRows[], after: ProjectRows[]): Promise<void> {
+  for (const table of PROJECT_TABLES) {
+    const [earlier, later] = [before, after].map((projects) => projects.flatMap((rows) => rows[table]));
+    await writeDifference(database, table, earlier, later);
+  }
 }
 
 /** Deletes the rows that have gone, and writes those that are new or changed. */
 export async function writeDifference(database: Database, table: Table, before: Row[], after: Row[]): Promise<void> {
   const earlier = new Map(before.map((row) => [row.id, row]));
-  const changed = after.filter((row) => !dequal(row, earlier.get(row.id)));
+  const changed = after.filter((row) => !isStoredAs(row, earlier.get(row.id)));
   for (const { id } of after) earlier.delete(id);
   if (earlier.size > 0) {
     const goneIds = JSON.stringify([...earlier.keys()]);
@@ -60,6 +76,10 @@ export async function writeDifference(database: Database, table: Table, before: 
   for (let from = 0; from < changed.length; from += ROWS_PER_STATEMENT) {
     await upsert(database, table, changed.slice(from, from + ROWS_PER_STATEMENT));
   }
+}
+
+function isStoredAs(row: Row, stored: Row | undefined): boolean {
+  return Object.keys(row).every((column) => row[column] === stored?.[column]);
 }
 
 // REPLACE would delete the row first, and its children with it.

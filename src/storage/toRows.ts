@@ -3,7 +3,7 @@ import type { Vec3 } from '@/core/geometry/vector';
 import type { CustomFitting } from '@/core/model/pipe';
 import type { Project } from '@/core/model/project';
 import { ROLES, type Route } from '@/core/model/route';
-import { ROOM_SIDES } from '@/core/model/site';
+import { ROOM_SIDES, type Obstacle } from '@/core/model/site';
 import { elbowAngles } from '@/core/routing/elbows';
 import { segmentsOf } from '@/core/takeoff/segments';
 import type { SqlValue } from '@/devices/database.types';
@@ -12,12 +12,12 @@ import type { ProjectRows, Row } from './tables';
 
 type Columns = Record<string, SqlValue>;
 
-export function projectToRows(project: Project): ProjectRows {
+export function projectToRows(project: Project, earlier?: ProjectRows): ProjectRows {
   const { room, routes, obstacles, prices, customFittings, ...own } = project;
   const ofProject = { projectId: project.id };
   return {
     projects: [{ ...own, ...Object.fromEntries(ROOM_SIDES.map((side) => [side, room[side] ?? null])) }],
-    routes: inOrder(ofProject, routes.map(routeRow)),
+    routes: inOrder(ofProject, routes.map(routeRow), earlier?.routes),
     nodes: routes.flatMap(nodeRows),
     passThroughPoints: routes.flatMap((route) =>
       inOrder(
@@ -33,16 +33,7 @@ export function projectToRows(project: Project): ProjectRows {
     ),
     segments: routes.flatMap(segmentRows),
     fittingUses: routes.flatMap(fittingUseRows),
-    obstacles: inOrder(
-      ofProject,
-      obstacles.map(({ id, name, kind, sourceRouteId, box }) => ({
-        id,
-        name,
-        kind,
-        sourceRouteId,
-        ...boxColumns(box),
-      })),
-    ),
+    obstacles: inOrder(ofProject, obstacles.map(obstacleRow), earlier?.obstacles),
     openings: obstacles.flatMap(({ id, openings }) =>
       inOrder(
         { obstacleId: id },
@@ -61,8 +52,18 @@ export function fittingRow({ material, size, dimensions }: CustomFitting): Row {
   return { id: `${material} ${size}`, material, size, dimensions: JSON.stringify(dimensions) };
 }
 
-function inOrder(parent: Columns, rows: Row[]): Row[] {
-  return rows.map((row, seq) => ({ ...row, ...parent, seq }));
+/** A row keeps its earlier number where it can, so that deleting one does not rewrite all those after it. */
+function inOrder(parent: Columns, rows: Row[], earlier: Row[] = []): Row[] {
+  const earlierSeqs = new Map(earlier.map(({ id, seq }) => [id, Number(seq)]));
+  let seq = -1;
+  return rows.map((row) => {
+    seq = Math.max(seq + 1, earlierSeqs.get(row.id) ?? 0);
+    return { ...row, ...parent, seq };
+  });
+}
+
+function obstacleRow({ id, name, kind, sourceRouteId, box }: Obstacle): Row {
+  return { id, name, kind, sourceRouteId, ...boxColumns(box) };
 }
 
 function routeRow(route: Route): Row {

@@ -46,8 +46,7 @@ export function useProjectFiles(): ProjectFiles {
 
   async function backUpAll(): Promise<void> {
     const listed = await store.listProjects();
-    // One damaged project must not keep the others from being backed up.
-    const loaded = await Promise.all(listed.map(({ id }) => store.loadProject(id).catch(() => null)));
+    const loaded = await store.loadProjects(listed.map(({ id }) => id));
     const stem = fileStem(['Plumbing Route Planner'], `backup ${localDate(new Date())}`);
     await saveFile({ stem, extension: 'json' }, writeProjectFile(loaded.filter((project) => project !== null)));
     const unread = listed.filter((_, index) => !loaded[index]);
