@@ -56,7 +56,7 @@ export function SegmentCallout({ project, route, index, onSelect }: Props): Reac
       </Row>
       <Column gap="xs" style={styles.body}>
         {refusal === null ? (
-          <Row wrap align="baseline" style={styles.figures}>
+          <Row wrap gap="none" align="baseline" style={styles.figures}>
             {pieces.slice(0, MOST_PIECES).map(({ tag, cutIn }) => (
               <Row key={tag} align="baseline">
                 <Text tone="muted">{pieces.length > 1 ? `Cut ${tag}` : 'Cut'}</Text>
@@ -87,7 +87,7 @@ export function SegmentCallout({ project, route, index, onSelect }: Props): Reac
 function Figures({ figures }: { figures: readonly Figure[] }): ReactNode {
   const styles = useStyles();
   return (
-    <Row wrap style={styles.figures}>
+    <Row wrap gap="none" style={styles.figures}>
       {figures.map(({ label, text }) => (
         <Text key={label} variant="caption" tone="muted">
           {label} <Text variant="label">{text}</Text>

@@ -13,5 +13,5 @@ export function SitePreview(props: ViewerProps): ReactNode {
   const isFocused = useIsFocused();
   const [shown, setShown] = useState(latest);
   if (isFocused && shown !== latest) setShown(latest);
-  return <MemoizedViewer {...shown} isInPage={!useIsWide()} />;
+  return <MemoizedViewer {...shown} selectedSegment={props.selectedSegment} isInPage={!useIsWide()} />;
 }

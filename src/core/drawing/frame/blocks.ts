@@ -3,17 +3,7 @@
 import type { Block, Carving, Tint } from '../model/types';
 import { linePath } from '../paths';
 import { projectPoint, type Projection } from '../projection';
-import {
-  cornersOf,
-  farEdgesPath,
-  levelFacePath,
-  nearEdgesPath,
-  rimPath,
-  seenBox,
-  sideFacePath,
-  type Corners,
-  type SeenBox,
-} from './boxes';
+import { boxPath, farEdgesPath, nearFaces, rimPath, seenBox, type SeenBox } from './boxes';
 import { boxCoverage, stackDepths } from './depthOrder';
 import { pointBetween } from './pieces';
 import { isInView } from './plane';
@@ -30,25 +20,26 @@ export function blockSlotCount(blockCount: number): number {
   return blockCount > CROWD ? 1 : Math.min(blockCount, MOST_SLOTS);
 }
 
-function lightFaces(sheet: Sheet, slot: number, corners: Corners, isSeam: boolean): void {
-  draw(sheet, `litFaces-${slot}`, levelFacePath(corners, isSeam));
-  draw(sheet, `shadedFaces-${slot}`, sideFacePath(corners, isSeam));
+/** A seam is drawn backward, which takes its area out of the faces that it lies on. */
+function lightFaces(sheet: Sheet, slot: number, seen: SeenBox, isSeam: boolean): void {
+  const { level, side } = nearFaces(seen);
+  draw(sheet, `litFaces-${slot}`, linePath(isSeam ? level.reverse() : level));
+  draw(sheet, `shadedFaces-${slot}`, linePath(isSeam ? side.reverse() : side));
 }
 
 function drawWhole(sheet: Sheet, slot: number, seen: SeenBox, tint: Tint, countInView: number): void {
-  const corners = cornersOf(seen);
-  draw(sheet, `${tint}-${slot}`, rimPath(corners) + nearEdgesPath(corners));
-  if (countInView <= MOST_WITH_LIGHTING) lightFaces(sheet, slot, corners, false);
-  if (countInView <= CROWD) draw(sheet, 'hiddenEdges', farEdgesPath(corners, seen));
+  draw(sheet, `${tint}-${slot}`, boxPath(seen));
+  if (countInView <= MOST_WITH_LIGHTING) lightFaces(sheet, slot, seen, false);
+  if (countInView <= CROWD) draw(sheet, 'hiddenEdges', farEdgesPath(seen));
 }
 
 function drawCarved(sheet: Sheet, slot: number, carving: Carving, tint: Tint, projection: Projection): SeenBox[] {
   const pieces = carving.pieces.map((piece) => seenBox(projection, piece, 0));
-  for (const corners of pieces.map(cornersOf)) {
-    draw(sheet, `${tint}-pieces-${slot}`, rimPath(corners));
-    lightFaces(sheet, slot, corners, false);
+  for (const piece of pieces) {
+    draw(sheet, `${tint}-pieces-${slot}`, linePath(piece.rim));
+    lightFaces(sheet, slot, piece, false);
   }
-  for (const seam of carving.seams) lightFaces(sheet, slot, cornersOf(seenBox(projection, seam, 0)), true);
+  for (const seam of carving.seams) lightFaces(sheet, slot, seenBox(projection, seam, 0), true);
   for (const edge of carving.edges) {
     const middle = pointBetween(edge[0], edge[1], 0.5);
     const isHidden = carving.pieces.some((piece) => hides(piece, middle, projection.toward));
@@ -80,6 +71,5 @@ export function drawShells(sheet: Sheet, blocks: readonly Block[], shellIn: numb
   const shells = blocks
     .map(({ box }) => seenBox(projection, box, shellIn))
     .filter(({ bounds }) => isInView(bounds, projection));
-  for (const corners of shells.map(cornersOf))
-    draw(sheet, 'shells', rimPath(corners) + (shells.length <= CROWD ? nearEdgesPath(corners) : ''));
+  for (const shell of shells) draw(sheet, 'shells', shells.length <= CROWD ? boxPath(shell) : rimPath(shell));
 }

@@ -1,7 +1,7 @@
 'worklet';
 
 import type { Box } from '../../geometry/box';
-import { pathPoint, type Pixel } from '../paths';
+import { linePath, pathPoint, type Pixel } from '../paths';
 import { projectPoint, type Projection } from '../projection';
 import { rectAround, type Rect } from './plane';
 
@@ -42,34 +42,29 @@ export function seenBox(projection: Projection, box: Box, marginIn: number): See
   return { box, near, far: moved(rim[1], z), rim, bounds: rectAround(rim) };
 }
 
-/** A box's corners as path data, printed once for all the shapes that use them: the rim's six, then the near one. */
-export type Corners = readonly string[];
-
-export function cornersOf({ rim, near }: SeenBox): Corners {
-  const corners = rim.map((point) => pathPoint(point[0], point[1]));
-  corners.push(pathPoint(near[0], near[1]));
-  return corners;
+function stride(from: Pixel, to: Pixel): string {
+  return pathPoint(to[0] - from[0], to[1] - from[1]);
 }
 
-export function rimPath(at: Corners): string {
-  return 'M' + at[0] + at[1] + at[2] + at[3] + at[4] + at[5] + 'Z';
+/** In relative steps, whose short numbers make a crowd of boxes quicker to print and to parse. */
+export function rimPath({ rim }: SeenBox): string {
+  let path = 'M' + pathPoint(rim[4][0], rim[4][1]) + 'l';
+  for (let index = 4; index < 9; index++) path += stride(rim[index % 6], rim[(index + 1) % 6]);
+  return path + 'Z';
 }
 
-export function nearEdgesPath(at: Corners): string {
-  return 'M' + at[2] + at[6] + at[0] + 'M' + at[6] + at[4];
+/** The rim, and the three edges that meet at the near corner. */
+export function boxPath(seen: SeenBox): string {
+  const { rim, near } = seen;
+  const edges = 'm' + stride(rim[4], rim[2]) + stride(rim[2], near) + stride(near, rim[0]);
+  return rimPath(seen) + edges + 'm' + stride(rim[0], near) + stride(near, rim[4]);
 }
 
-export function farEdgesPath(at: Corners, { far }: SeenBox): string {
-  const corner = pathPoint(far[0], far[1]);
-  return 'M' + at[1] + corner + at[3] + 'M' + corner + at[5];
+export function farEdgesPath({ rim, far }: SeenBox): string {
+  return linePath([rim[1], far, rim[3]]) + linePath([far, rim[5]]);
 }
 
-/** The face square to Z. Drawn backward, it takes its area out of the path. */
-export function levelFacePath(at: Corners, isBackward: boolean): string {
-  return 'M' + at[6] + (isBackward ? at[2] + at[1] + at[0] : at[0] + at[1] + at[2]);
-}
-
-/** The face square to X. */
-export function sideFacePath(at: Corners, isBackward: boolean): string {
-  return 'M' + at[6] + (isBackward ? at[4] + at[3] + at[2] : at[2] + at[3] + at[4]);
+/** The near faces that are square to Z and to X. */
+export function nearFaces({ rim, near }: SeenBox): { level: Pixel[]; side: Pixel[] } {
+  return { level: [near, rim[0], rim[1], rim[2]], side: [near, rim[2], rim[3], rim[4]] };
 }

@@ -5,7 +5,7 @@ import type { CenterLine, Scenery, SiteModel } from '../model/types';
 import { linePath } from '../paths';
 import { projectPoint, type Projection } from '../projection';
 import { drawBlocks, drawShells } from './blocks';
-import { cornersOf, farEdgesPath, nearEdgesPath, rimPath, seenBox } from './boxes';
+import { boxPath, farEdgesPath, seenBox } from './boxes';
 import { drawAxes, drawMarks } from './marks';
 import { backgroundRadiusPx } from './pieces';
 import { bandsPath, drawPipes } from './pipes';
@@ -46,8 +46,7 @@ export function drawFrame(scenery: Scenery, slotCount: number, projection: Proje
   }
   for (const box of model.rollingBoxes) {
     const seen = seenBox(projection, box, 0);
-    const corners = cornersOf(seen);
-    draw(sheet, 'rollingBoxes', rimPath(corners) + nearEdgesPath(corners) + farEdgesPath(corners, seen));
+    draw(sheet, 'rollingBoxes', boxPath(seen) + farEdgesPath(seen));
   }
   if (model.faultLine) drawLine('faultGlow', model.faultLine, 5);
   for (const line of scenery.plainLines) drawLine(`plain-${line.finish}`, line, 0);

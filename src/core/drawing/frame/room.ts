@@ -5,7 +5,7 @@ import type { Vec3 } from '../../geometry/vector';
 import { MM_PER_INCH } from '../../lengths/units';
 import type { LengthUnit } from '../../model/settings';
 import type { RoomModel } from '../model/types';
-import { linePath, polygonPath } from '../paths';
+import { pathPoint, polygonPath, type Pixel } from '../paths';
 import { projectPoint, type Projection } from '../projection';
 import { heading, stepFrom } from './plane';
 import { draw, type Sheet } from './sheet';
@@ -44,19 +44,17 @@ function drawRuling(
   const reach = Math.hypot(width, height) / 2;
   const middle = -zeroAside / spacing;
   const spread = reach / Math.abs(spacing);
+  const center: Pixel = [width / 2, height / 2];
+  const across = 'l' + pathPoint(2 * reach * way[0], 2 * reach * way[1]);
+  const lengthPx = (box.max[along] - box.min[along]) * scale;
+  const wallToWall = 'l' + pathPoint(right[along] * lengthPx, down[along] * lengthPx);
   for (let line = Math.ceil(middle - spread); line <= middle + spread; line++) {
-    const ends = [-reach, reach].map((ahead) =>
-      stepFrom([width / 2, height / 2], way, ahead, zeroAside + line * spacing),
-    );
-    draw(sheet, 'openGrid', linePath(ends));
+    const start = stepFrom(center, way, -reach, zeroAside + line * spacing);
+    draw(sheet, 'openGrid', 'M' + pathPoint(start[0], start[1]) + across);
     const position = line * stepIn;
     if (position < box.min[apart] || position > box.max[apart]) continue;
-    const from = moved(box.min, apart, position);
-    draw(
-      sheet,
-      'grid',
-      linePath([from, moved(from, along, box.max[along])].map((end) => projectPoint(projection, end))),
-    );
+    const atWall = projectPoint(projection, moved(box.min, apart, position));
+    draw(sheet, 'grid', 'M' + pathPoint(atWall[0], atWall[1]) + wallToWall);
   }
 }
 

@@ -5,7 +5,7 @@ import type { Vec3 } from '../../geometry/vector';
 import { polygonPath, type Pixel } from '../paths';
 import type { SeenBox } from './boxes';
 import type { Piece } from './pieces';
-import { clipToSide, pixelBetween, rectsOverlap } from './plane';
+import { clipToSide, heading, pixelBetween, rectsOverlap } from './plane';
 
 const GRAZE_IN = 1e-4;
 
@@ -59,9 +59,17 @@ function partWithin(polygon: readonly Pixel[], { rim, near, far }: SeenBox): rea
 
 /** Obstacles are all drawn under the pipes. This is the part of a piece to dim, so that it reads as behind them. */
 export function veilPath(piece: Piece, boxes: readonly SeenBox[], toward: Vec3): string {
+  const from = piece.rings[0].center;
+  const way = heading(from, piece.rings[piece.rings.length - 1].center);
+  const asideOf = (point: Pixel): number => (point[1] - from[1]) * way[0] - (point[0] - from[0]) * way[1];
+  const girth = piece.outline.reduce((most, point) => Math.max(most, Math.abs(asideOf(point))), 0);
+  const isLeft = (point: Pixel): boolean => asideOf(point) < -girth;
+  const isRight = (point: Pixel): boolean => asideOf(point) > girth;
+
   let path = '';
   for (let index = 0; index < boxes.length; index++) {
-    if (!rectsOverlap(piece.bounds, boxes[index].bounds)) continue;
+    const { bounds, rim } = boxes[index];
+    if (!rectsOverlap(piece.bounds, bounds) || rim.every(isLeft) || rim.every(isRight)) continue;
     const hidden = partWithin(partBehind(piece, boxes[index].box, toward), boxes[index]);
     if (hidden === piece.outline) return polygonPath(hidden);
     path += polygonPath(hidden);

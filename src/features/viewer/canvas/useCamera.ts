@@ -38,7 +38,7 @@ export interface CameraControls {
 
 export interface LiveCamera {
   projection: DerivedValue<Projection>;
-  /** Where the camera last came to rest, or is gliding to for a fit. Null until it is first placed. */
+  /** Where the camera last came to rest, or is gliding to for a fit. Null until the picture has a size. */
   resting: Camera | null;
   controls: CameraControls;
 }
@@ -107,5 +107,6 @@ export function useCamera(model: SiteModel, measured: Viewport | null, coveredPx
     if (measured) scheduleOnUI(() => isFitted.get() && fit(null, isLight));
   }, [fit, isFitted, isLight, measured]);
 
-  return { projection, resting, controls };
+  const first = useMemo(() => measured && framing(framed, UNPLACED, measured, 0), [framed, measured]);
+  return { projection, resting: resting ?? first, controls };
 }
