@@ -3,16 +3,20 @@ import '@/ui/browserExits';
 
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 
 import type { Devices } from '@/devices/devices';
 import { DevicesContext } from '@/features/shell/services';
+import { IsDarkContext } from '@/ui/theme';
 
 const routeFiles = require.context('./app', true, /\.tsx$/);
 
 export function Root({ devices }: { devices: Devices }): ReactNode {
   return (
     <DevicesContext value={devices}>
-      <ExpoRoot context={routeFiles} />
+      <IsDarkContext value={useColorScheme() === 'dark'}>
+        <ExpoRoot context={routeFiles} />
+      </IsDarkContext>
     </DevicesContext>
   );
 }

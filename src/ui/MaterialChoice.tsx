@@ -5,6 +5,20 @@ import { MATERIALS, type Material } from '@/core/model/pipe';
 
 import { Choice } from './Choice';
 
-export function MaterialChoice(props: { value: Material; onChange: (material: Material) => unknown }): ReactNode {
-  return <Choice {...props} label="Material" options={MATERIALS} labelOf={(material) => MATERIAL_LABELS[material]} />;
+interface Props {
+  value: Material;
+  hint?: string;
+  onChange: (material: Material) => unknown;
+}
+
+export function MaterialChoice(props: Props): ReactNode {
+  return (
+    <Choice
+      {...props}
+      label="Material"
+      options={MATERIALS}
+      columns={2}
+      labelOf={(material) => MATERIAL_LABELS[material]}
+    />
+  );
 }

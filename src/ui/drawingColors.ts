@@ -1,4 +1,6 @@
-import { useColorScheme } from 'react-native';
+import { use } from 'react';
+
+import { IsDarkContext } from './theme';
 
 const LIGHT = {
   /** What pipe and fittings are made of. The edge keeps a pale one clear of the canvas. */
@@ -71,5 +73,5 @@ const DARK: DrawingColors = {
 };
 
 export function useDrawingColors(): DrawingColors {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
+  return use(IsDarkContext) ? DARK : LIGHT;
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 
 const LIGHT = {
   ground: '#ECEEEF',
@@ -69,8 +70,11 @@ export const TYPE = {
 
 const WIDE_FROM = 900;
 
+/** One subscription to the system's scheme serves every component. */
+export const IsDarkContext = createContext(false);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
+  return use(IsDarkContext) ? DARK : LIGHT;
 }
 
 export function useIsWide(): boolean {

@@ -1,6 +1,6 @@
 import type { Face } from '../geometry/face';
-import type { Material, PipeType } from './pipe';
-import type { ElbowMode, FittingKind, Role, RouteStatus } from './route';
+import type { Material } from './pipe';
+import type { ElbowMode, FittingKind, Role, Route, RouteStatus } from './route';
 import type { ObstacleKind, RoomSide } from './site';
 
 // The trade's words for the model's enums, shared by the screens and the exports.
@@ -65,8 +65,8 @@ export function faceLabel(face: Face): string {
 }
 
 /** `2" PVC`. A nominal size is a name, so it stays in inches whatever the length setting. */
-export function pipeTypeLabel({ material, size }: PipeType): string {
-  return `${size}" ${MATERIAL_LABELS[material]}`;
+export function pipeTypeLabel({ material, size }: Pick<Route, 'material' | 'size'>): string {
+  return size ? `${size}" ${MATERIAL_LABELS[material]}` : `${MATERIAL_LABELS[material]}, no size yet`;
 }
 
 /** `1 route`, `1,500 routes`. */

@@ -1,15 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { memo, type ComponentType, type ReactNode } from 'react';
 
 import type { Project } from '@/core/model/project';
 import type { Route } from '@/core/model/route';
 import { MissingScreen } from '@/features/shell/MissingScreen';
-import { useStore } from '@/features/shell/services';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 
-import { projectKey } from './queryKeys';
+import { useProjectQuery } from './useProjectQuery';
 
 export interface ProjectProps {
   project: Project;
@@ -23,18 +21,8 @@ export interface RouteProps extends ProjectProps {
 export function withProject(Content: ComponentType<ProjectProps>): ComponentType {
   const MemoizedContent = memo(Content);
   return function ProjectLoader(): ReactNode {
-    const store = useStore();
     const { projectId } = useLocalSearchParams<{ projectId: string }>();
-    const {
-      data: project,
-      error,
-      refetch,
-    } = useQuery({
-      queryKey: projectKey(projectId),
-      queryFn: () => store.loadProject(projectId),
-      // Screens further down the stack catch up when they are uncovered, not after every edit.
-      subscribed: useIsFocused(),
-    });
+    const { data: project, error, refetch } = useProjectQuery(projectId);
 
     if (project) return <MemoizedContent project={project} />;
     if (project === null) return <MissingScreen what="project" />;

@@ -5,7 +5,7 @@ import { Button } from '@/ui/Button';
 
 import { useConversion } from './useConversion';
 
-export function ConvertButton(props: RouteProps): ReactNode {
-  const conversion = useConversion(props);
+export function ConvertButton({ project, route }: RouteProps): ReactNode {
+  const conversion = useConversion(project.id, route);
   return conversion && <Button {...conversion} />;
 }

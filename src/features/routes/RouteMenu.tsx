@@ -5,29 +5,28 @@ import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
+import type { Route } from '@/core/model/route';
 import { duplicateOfRoute } from '@/core/project/duplicate';
-import { freeName } from '@/core/project/names';
 import { deleteRoute, withRoute } from '@/core/project/routeEdits';
 import { useEditProject } from '@/features/projects/useEditProject';
-import type { RouteProps } from '@/features/projects/withProject';
 import { routePath } from '@/features/shell/paths';
 import { DuplicateSheet } from '@/features/site/DuplicateSheet';
 import { MenuButton } from '@/ui/Menu';
 
 import { useConversion } from './useConversion';
 
-export function RouteMenu({ project, route }: RouteProps): ReactNode {
-  const editProject = useEditProject(project);
-  const conversion = useConversion({ project, route });
+export function RouteMenu({ projectId, route }: { projectId: string; route: Route }): ReactNode {
+  const editProject = useEditProject({ id: projectId });
+  const conversion = useConversion(projectId, route);
   const [isDuplicating, setDuplicating] = useState(false);
   const remove = (): Promise<unknown> =>
     editProject((current) => deleteRoute(current, route.id), { undoMessage: `Deleted “${route.name}”.` });
   const items = [
-    { label: '3D View', icon: Rotate3d, onPress: () => router.navigate(routePath(project.id, route.id, 'view')) },
+    { label: '3D View', icon: Rotate3d, onPress: () => router.navigate(routePath(projectId, route.id, 'view')) },
     route.solution && {
       label: 'Review',
       icon: ListOrdered,
-      onPress: () => router.navigate(routePath(project.id, route.id, 'review')),
+      onPress: () => router.navigate(routePath(projectId, route.id, 'review')),
     },
     conversion,
     { label: 'Duplicate', detail: 'For the run beside it', icon: Copy, onPress: () => setDuplicating(true) },
@@ -39,8 +38,8 @@ export function RouteMenu({ project, route }: RouteProps): ReactNode {
       {isDuplicating && (
         <DuplicateSheet
           title="Duplicate route"
-          project={project}
-          initialName={freeName(route.name, project.routes)}
+          projectId={projectId}
+          originalName={route.name}
           addCopy={(current, duplication, newId) => withRoute(current, duplicateOfRoute(route, duplication, newId))}
           onClose={() => setDuplicating(false)}
         />

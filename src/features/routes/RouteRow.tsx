@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
-import { MATERIAL_LABELS, pipeTypeLabel } from '@/core/model/labels';
+import { pipeTypeLabel } from '@/core/model/labels';
 import type { Route } from '@/core/model/route';
-import type { RouteProps } from '@/features/projects/withProject';
 import { routePath } from '@/features/shell/paths';
 import { RunsThumbnail } from '@/features/viewer/RunsThumbnail';
 import { Badge } from '@/ui/Badge';
@@ -14,21 +13,23 @@ import { SPACE } from '@/ui/theme';
 import { RouteMenu } from './RouteMenu';
 import { StatusBadge } from './StatusBadge';
 
-export function pipeLabel({ material, size }: Route): string {
-  return size ? pipeTypeLabel({ material, size }) : `${MATERIAL_LABELS[material]}, no size yet`;
+interface Props {
+  projectId: string;
+  route: Route;
+  hasClash: boolean;
 }
 
-export function RouteRow({ project, route, hasClash }: RouteProps & { hasClash: boolean }): ReactNode {
+export const RouteRow = memo(function RouteRow({ projectId, route, hasClash }: Props): ReactNode {
   const { material, solution, status } = route;
   return (
     <ListRow
       title={route.name}
-      detail={pipeLabel(route)}
+      detail={pipeTypeLabel(route)}
       picture={
         <RunsThumbnail runs={solution ? [{ material, corners: solution.corners }] : []} isStale={status === 'STALE'} />
       }
-      accessory={<RouteMenu project={project} route={route} />}
-      onPress={() => router.navigate(routePath(project.id, route.id))}
+      accessory={<RouteMenu projectId={projectId} route={route} />}
+      onPress={() => router.navigate(routePath(projectId, route.id))}
     >
       <Row wrap gap="xs" style={{ marginTop: SPACE.xs }}>
         <StatusBadge status={status} />
@@ -36,4 +37,4 @@ export function RouteRow({ project, route, hasClash }: RouteProps & { hasClash: 
       </Row>
     </ListRow>
   );
-}
+});

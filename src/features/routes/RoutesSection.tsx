@@ -36,7 +36,7 @@ export function RoutesSection({ project }: ProjectProps): ReactNode {
         <LongList
           items={routes}
           searchLabel="Find a route"
-          renderItem={(route) => <RouteRow project={project} route={route} hasClash={clashingIds.has(route.id)} />}
+          renderItem={(route) => <RouteRow projectId={project.id} route={route} hasClash={clashingIds.has(route.id)} />}
         />
       )}
     </Section>

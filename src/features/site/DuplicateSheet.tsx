@@ -7,7 +7,10 @@ import { ORIGIN } from '@/core/geometry/vector';
 import { NameSchema, type NewId } from '@/core/model/primitives';
 import type { Project } from '@/core/model/project';
 import type { Duplication } from '@/core/project/duplicate';
+import { freeName } from '@/core/project/names';
 import { useEditProject } from '@/features/projects/useEditProject';
+import { useProjectQuery } from '@/features/projects/useProjectQuery';
+import type { ProjectProps } from '@/features/projects/withProject';
 import { useDevices } from '@/features/shell/services';
 import { SitePreview } from '@/features/viewer/SitePreview';
 import { Button } from '@/ui/Button';
@@ -24,17 +27,23 @@ const DuplicationSchema = v.object({ name: NameSchema, shift: pointSchema });
 
 interface Props {
   title: string;
-  project: Project;
-  initialName: string;
+  projectId: string;
+  originalName: string;
   addCopy: (project: Project, duplication: Duplication, newId: NewId) => Project;
   onClose: () => void;
 }
 
 /** Asks for the name and the shift of a route's or an obstacle's copy. */
-export function DuplicateSheet({ title, project, initialName, addCopy, onClose }: Props): ReactNode {
+export function DuplicateSheet(props: Props): ReactNode {
+  const { data: project } = useProjectQuery(props.projectId);
+  return project && <DuplicateForm {...props} project={project} />;
+}
+
+function DuplicateForm({ title, project, originalName, addCopy, onClose }: Props & ProjectProps): ReactNode {
   const { newId } = useDevices();
   const { unit } = useLengths();
   const editProject = useEditProject(project);
+  const initialName = freeName(originalName, [...project.routes, ...project.obstacles]);
   const { control, handleSubmit, formState } = useSchemaForm(DuplicationSchema, {
     name: initialName,
     shift: pointDraft(ORIGIN, unit),

@@ -7,17 +7,15 @@ import Cylinder from 'lucide-react-native/icons/cylinder';
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import RouteIcon from 'lucide-react-native/icons/route';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { subtract } from '@/core/geometry/vector';
 import { countLabel, OBSTACLE_KIND_LABELS } from '@/core/model/labels';
 import type { Obstacle, ObstacleKind } from '@/core/model/site';
 import { unlockRoute } from '@/core/project/conversion';
 import { duplicateOfObstacle } from '@/core/project/duplicate';
-import { freeName } from '@/core/project/names';
 import { deleteObstacle, saveObstacle } from '@/core/project/siteEdits';
 import { useEditProject } from '@/features/projects/useEditProject';
-import type { ProjectProps } from '@/features/projects/withProject';
 import { obstaclePath, routePath } from '@/features/shell/paths';
 import { useLengths } from '@/ui/length/useLengths';
 import { ListRow } from '@/ui/ListRow';
@@ -33,9 +31,19 @@ const KIND_ICONS: Record<ObstacleKind, LucideIcon> = {
   ROUTE: RouteIcon,
 };
 
-export function ObstacleRow({ project, obstacle }: ProjectProps & { obstacle: Obstacle }): ReactNode {
+interface Props {
+  projectId: string;
+  obstacle: Obstacle;
+}
+
+export const ObstacleRow = memo(function ObstacleRow(props: Props): ReactNode {
+  const { sourceRouteId } = props.obstacle;
+  return sourceRouteId ? <RouteBoxesRow {...props} routeId={sourceRouteId} /> : <BoxRow {...props} />;
+});
+
+function BoxRow({ projectId, obstacle }: Props): ReactNode {
   const { format } = useLengths();
-  const editProject = useEditProject(project);
+  const editProject = useEditProject({ id: projectId });
   const [isDuplicating, setDuplicating] = useState(false);
   const { id, name, kind, box, openings } = obstacle;
   const size = subtract(box.max, box.min).map((inches) => format(inches));
@@ -57,13 +65,13 @@ export function ObstacleRow({ project, obstacle }: ProjectProps & { obstacle: Ob
         detail={details.filter(Boolean).join(' · ')}
         icon={KIND_ICONS[kind]}
         accessory={<MenuButton title={name} items={items} />}
-        onPress={() => router.navigate(obstaclePath(project.id, id))}
+        onPress={() => router.navigate(obstaclePath(projectId, id))}
       />
       {isDuplicating && (
         <DuplicateSheet
           title="Duplicate obstacle"
-          project={project}
-          initialName={freeName(name, project.obstacles)}
+          projectId={projectId}
+          originalName={name}
           addCopy={(current, duplication, newId) =>
             saveObstacle(current, duplicateOfObstacle(obstacle, duplication, newId))
           }
@@ -74,8 +82,8 @@ export function ObstacleRow({ project, obstacle }: ProjectProps & { obstacle: Ob
   );
 }
 
-export function RouteBoxesRow({ project, name, routeId }: ProjectProps & { name: string; routeId: string }): ReactNode {
-  const editProject = useEditProject(project);
+function RouteBoxesRow({ projectId, obstacle: { name }, routeId }: Props & { routeId: string }): ReactNode {
+  const editProject = useEditProject({ id: projectId });
   const remove = (): Promise<unknown> =>
     editProject((current) => unlockRoute(current, routeId), { undoMessage: `Unlocked “${name}”.` });
   return (
@@ -89,7 +97,7 @@ export function RouteBoxesRow({ project, name, routeId }: ProjectProps & { name:
           items={[{ label: 'Delete', detail: 'The route stays, and is unlocked', icon: Trash, onPress: remove }]}
         />
       }
-      onPress={() => router.navigate(routePath(project.id, routeId))}
+      onPress={() => router.navigate(routePath(projectId, routeId))}
     />
   );
 }

@@ -16,7 +16,7 @@ import { List, Panel } from '@/ui/Panel';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
-import { ObstacleRow, RouteBoxesRow } from './ObstacleRow';
+import { ObstacleRow } from './ObstacleRow';
 
 export function SiteSection({ project }: ProjectProps): ReactNode {
   const { format } = useLengths();
@@ -46,13 +46,7 @@ export function SiteSection({ project }: ProjectProps): ReactNode {
           <LongList
             items={items}
             searchLabel="Find an obstacle"
-            renderItem={(obstacle) =>
-              obstacle.sourceRouteId ? (
-                <RouteBoxesRow project={project} name={obstacle.name} routeId={obstacle.sourceRouteId} />
-              ) : (
-                <ObstacleRow project={project} obstacle={obstacle} />
-              )
-            }
+            renderItem={(obstacle) => <ObstacleRow projectId={project.id} obstacle={obstacle} />}
           />
         )}
       </Section>

@@ -22,7 +22,7 @@ import { AlternativeGrid } from './AlternativeGrid';
 
 export function CompareScreen({ project, route }: RouteProps): ReactNode {
   const scene = useMemo(() => (route.status === 'CONVERTED' ? null : sceneOf(project, route)), [project, route]);
-  const unlock = useConversion({ project, route });
+  const unlock = useConversion(project.id, route);
   const editor = routePath(project.id, route.id);
   return (
     <Screen title="Compare" subtitle={route.name} parent={editor} width="full">

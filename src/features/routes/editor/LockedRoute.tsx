@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ELBOW_MODE_LABELS, FACE_WORDS, faceLabel, ROLE_LABELS } from '@/core/model/labels';
+import { ELBOW_MODE_LABELS, FACE_WORDS, faceLabel, pipeTypeLabel, ROLE_LABELS } from '@/core/model/labels';
 import { ROLES } from '@/core/model/route';
 import type { RouteProps } from '@/features/projects/withProject';
 import { FieldNote } from '@/ui/Field';
@@ -12,14 +12,13 @@ import { Panel } from '@/ui/Panel';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
-import { pipeLabel } from '../RouteRow';
 import { useConversion } from '../useConversion';
 import { endFittingsSummary, searchSummary, steeringSummary } from './summaries';
 
 /** A converted route's settings, to read but not to change. */
 export function LockedRoute({ project, route }: RouteProps): ReactNode {
   const { format } = useLengths();
-  const unlock = useConversion({ project, route });
+  const unlock = useConversion(project.id, route);
   return (
     <>
       <Notice
@@ -31,7 +30,7 @@ export function LockedRoute({ project, route }: RouteProps): ReactNode {
         <Panel>
           <Column gap="none">
             <Text variant="strong">
-              {pipeLabel(route)} · {ELBOW_MODE_LABELS[route.elbowMode]}
+              {pipeTypeLabel(route)} · {ELBOW_MODE_LABELS[route.elbowMode]}
             </Text>
             <FieldNote hint={searchSummary(route, format)} />
             <FieldNote hint={steeringSummary(route)} />

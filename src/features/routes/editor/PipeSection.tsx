@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { offers45, sizesOf } from '@/core/catalog/catalog';
 import { ELBOW_MODE_LABELS, MATERIAL_LABELS } from '@/core/model/labels';
-import { MATERIALS } from '@/core/model/pipe';
 import { ELBOW_MODES } from '@/core/model/route';
 import { Choice } from '@/ui/Choice';
+import { MaterialChoice } from '@/ui/MaterialChoice';
 import { Panel } from '@/ui/Panel';
 import { Section } from '@/ui/Section';
 import { FormTextField } from '@/ui/TextField';
@@ -17,12 +17,9 @@ export function PipeSection({ route, typed, update, showsGaps }: EditorProps): R
     <Section title="Pipe">
       <Panel>
         <FormTextField control={typed.control} name="name" label="Route name" selectTextOnFocus onBlur={typed.save} />
-        <Choice
-          label="Material"
+        <MaterialChoice
           hint="For pressure pipe. The app does not plan sloped drains yet."
-          options={MATERIALS}
-          labelOf={(material) => MATERIAL_LABELS[material]}
-          columns={2}
+
           value={route.material}
           onChange={(material) => update({ material })}
         />

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { countLabel, STATUS_LABELS } from '@/core/model/labels';
+import { countLabel, pipeTypeLabel, STATUS_LABELS } from '@/core/model/labels';
 import { sceneOf } from '@/core/project/sceneOf';
 import { useEditProject } from '@/features/projects/useEditProject';
 import type { ProjectProps } from '@/features/projects/withProject';
@@ -14,7 +14,6 @@ import { goBack, Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
-import { pipeLabel } from '../RouteRow';
 import { PlannedRuns } from './PlannedRuns';
 import { usePlan } from './usePlan';
 
@@ -94,7 +93,7 @@ export function PlanScreen({ project }: ProjectProps): ReactNode {
                   label={route.name}
                   hint={
                     readyIds.includes(route.id)
-                      ? `${pipeLabel(route)} · ${STATUS_LABELS[route.status]}`
+                      ? `${pipeTypeLabel(route)} · ${STATUS_LABELS[route.status]}`
                       : 'Needs its size and both ends first'
                   }
                   disabled={!readyIds.includes(route.id)}
