@@ -1,6 +1,6 @@
-import type { Vec3 } from '../../geometry/vector';
+import { distance, type Vec3 } from '../../geometry/vector';
 import { firstTurn, pointOn } from '../search/ray';
-import { T } from '../search/tune';
+import type { Manner } from '../search/search';
 import { TwoWaySearch, type Leg } from '../search/twoWay';
 import { guideBetween } from '../space/guide';
 import type { Task } from '../task';
@@ -9,9 +9,24 @@ import type { Port } from './ports';
 
 export interface Effort {
   readonly greed: number;
+  /** For a leg of up to `ROOM_SIZE_IN`. */
   readonly laneWidth: number;
   /** How long to look for a first route. */
   readonly nodes: number;
+}
+
+/** Plain A* that merges only rays on one line. A short spell of it settles most legs in open space. */
+const CAREFUL: Manner = { greed: 0, laneWidth: 1e-3, doubt: 1 };
+const CAREFUL_NODES = 128;
+
+/** Once it has a route, a search goes on for a few spells, each less greedy than the last. */
+const COOLING = { spells: 3, nodes: 384, factor: 0.7 };
+
+const ROOM_SIZE_IN = 400;
+
+/** Lanes widen with a longer leg, so that a site takes no more nodes than a room. */
+export function laneWidthFor(laneWidth: number, legLength: number): number {
+  return laneWidth * Math.max(1, legLength / ROOM_SIZE_IN);
 }
 
 function firstElbowOf({ kit }: Job, { ray }: Port): Vec3 {
@@ -21,8 +36,8 @@ function firstElbowOf({ kit }: Job, { ray }: Port): Vec3 {
 /** Leaves the best route that it finds in `leg.best`. True if it ran out of rays that could beat that route. */
 export function* searchLeg(job: Job, leg: Leg, { greed, laneWidth, nodes }: Effort): Task<boolean> {
   const { best } = leg;
-  const careful = new TwoWaySearch(job, leg, { greed: 0, laneWidth: 1e-3, doubt: T.over });
-  yield* careful.run(T.n1, () => careful.isEitherExhausted && best.corners !== null);
+  const careful = new TwoWaySearch(job, leg, CAREFUL);
+  yield* careful.run(CAREFUL_NODES, () => careful.isEitherExhausted && best.corners !== null);
   if (careful.isEitherExhausted && best.cost < Infinity) return true;
 
   const from = firstElbowOf(job, leg.from);
@@ -31,17 +46,17 @@ export function* searchLeg(job: Job, leg: Leg, { greed, laneWidth, nodes }: Effo
   const homeward = outward && outward !== 'SEALED' ? yield* guideBetween(job, to, from) : null;
   if (outward === 'SEALED' || homeward === 'SEALED') return false;
 
-  const manner = { greed, laneWidth: job.kit.has45s ? laneWidth : laneWidth * T.m90, doubt: 0 };
+  const manner = { greed, laneWidth: laneWidthFor(laneWidth, distance(from, to)), doubt: 0 };
   const search = new TwoWaySearch(job, leg, manner, [outward, homeward]);
   const hasRoute = (): boolean => best.corners !== null;
   const isOver = (): boolean => hasRoute() || search.isEitherExhausted;
   yield* search.run(nodes, isOver);
   // One side with nowhere left to go almost always means that there is no route.
-  if (search.isEitherExhausted) yield* search.run(search.nodes + 200, hasRoute);
+  if (search.isEitherExhausted) yield* search.run(search.nodes + CAREFUL_NODES, hasRoute);
 
-  for (let pass = 0; pass < T.q && hasRoute() && !(T.a ? search.isEitherExhausted : search.isExhausted); pass++) {
-    search.scaleGreed(T.p);
-    yield* search.run(T.j);
+  for (let spell = 0; spell < COOLING.spells && hasRoute() && !search.isExhausted; spell++) {
+    search.scaleGreed(COOLING.factor);
+    yield* search.run(COOLING.nodes);
   }
   return false;
 }

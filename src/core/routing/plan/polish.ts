@@ -3,11 +3,15 @@ import { SPARE_IN, takeoffsAt } from '../rules/fittings';
 import { shapeFault } from '../rules/shape';
 import { Best } from '../search/best';
 import { headingAlong } from '../search/headings';
-import { T } from '../search/tune';
 import { TwoWaySearch } from '../search/twoWay';
 import type { Task } from '../task';
 import { costOf, type Job } from './job';
+import { laneWidthFor } from './leg';
 import { portsAt, portThrough, type Port } from './ports';
+
+const PASSES = 2;
+const SEGMENTS_AT_A_TIME = 6;
+const NODES_EACH = 96;
 
 /** The port at one corner of a route that leads toward the corner next to it. */
 function portAtCorner(job: Job, corners: readonly Vec3[], index: number, toward: number): Port {
@@ -23,9 +27,9 @@ function portAtCorner(job: Job, corners: readonly Vec3[], index: number, toward:
 export function* polish(job: Job, route: Vec3[]): Task<Vec3[]> {
   let corners = route;
   const tried = new Set<string>();
-  for (let pass = 0; pass < T.k; pass++) {
+  for (let pass = 0; pass < PASSES; pass++) {
     for (let first = 0; first < corners.length - 3 && !job.budget.isSpent; first++) {
-      const last = Math.min(corners.length - 1, first + T.win);
+      const last = Math.min(corners.length - 1, first + SEGMENTS_AT_A_TIME);
       const stretch = corners.slice(first, last + 1);
       const key = [corners[first], corners[last]].join();
       if (stretch.length === corners.length || tried.has(key)) continue;
@@ -35,8 +39,9 @@ export function* polish(job: Job, route: Vec3[]): Task<Vec3[]> {
       const best = new Best(costOf(job, stretch), (middle) => shapeFault(job.scene, spliced(middle)) === null);
       const from = portAtCorner(job, corners, first, first + 1);
       const to = portAtCorner(job, corners, last, last - 1);
-      const search = new TwoWaySearch(job, { from, to, best }, { greed: T.pw - 1, laneWidth: 24, doubt: 0 });
-      yield* search.run(T.pol, () => search.isEitherExhausted);
+      const manner = { greed: 0.05, laneWidth: laneWidthFor(24, best.cost), doubt: 0 };
+      const search = new TwoWaySearch(job, { from, to, best }, manner);
+      yield* search.run(NODES_EACH, () => search.isEitherExhausted);
       if (best.corners) corners = spliced(best.corners);
     }
   }

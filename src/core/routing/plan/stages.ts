@@ -97,7 +97,8 @@ function leadThrough(job: Job, start: Port, corners: Vec3[], { ray }: Port): Lea
 }
 
 /** Finds a route that costs less than `costToBeat`, one leg at a time from each pass-through point to the next. */
-export function* findRoute(job: Job, effort: Effort, costToBeat: number): Task<Found | null> {
+export function* findRoute(job: Job, effort: Effort, costToBeat: number = Infinity): Task<Found | null> {
+  if (job.budget.isSpent) return null;
   const [start] = portsAt(job, 'start');
   let leads: Lead[] = [{ corners: [job.scene.start.point], cost: 0, port: start }];
   let isSettled = job.scene.passThrough.length === 0;

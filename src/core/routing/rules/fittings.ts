@@ -1,3 +1,4 @@
+import { sumOf } from '../../collections';
 import { segmentsThrough } from '../../geometry/segment';
 import { distance, type Vec3 } from '../../geometry/vector';
 import { elbowAngles } from '../elbows';
@@ -39,8 +40,11 @@ export function shortestStraightRoute(scene: Scene): number {
   return (start.hubLayingIn ?? 0) + between + (end.hubLayingIn ?? 0);
 }
 
+export function routeLength(corners: readonly Vec3[]): number {
+  return sumOf(segmentsThrough(corners), (segment) => distance(segment[0], segment[1]));
+}
+
 /** Length plus the penalty for each elbow, in inches. */
 export function routeCost(scene: Scene, corners: readonly Vec3[]): number {
-  const length = segmentsThrough(corners).reduce((sum, [from, to]) => sum + distance(from, to), 0);
-  return takeoffsAt(scene, corners).reduce((sum, takeoff) => sum + TAKEOFFS_PER_ELBOW * takeoff, length);
+  return routeLength(corners) + sumOf(takeoffsAt(scene, corners), (takeoff) => TAKEOFFS_PER_ELBOW * takeoff);
 }

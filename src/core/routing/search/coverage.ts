@@ -3,7 +3,12 @@ import type { KeepOut } from '../rules/keepOuts';
 import { gapLength } from '../space/trail';
 import { HEADINGS } from './headings';
 import { positionAlong, type Ray } from './ray';
-import { T } from './tune';
+
+/** A ray counts as no worse than another if it costs up to this share of a lane's width more. */
+const TOLERANCE = 0.1;
+
+/** Near a port, a lane is at most this share of its distance from it wide. */
+const TAPER = 0.3;
 
 /** A stretch of line that a ray has had its turns along. */
 interface Claim {
@@ -33,10 +38,7 @@ export class Coverage {
     this.root = root;
     this.goal = goal;
     this.widest = laneWidth;
-    this.narrowest = Math.max(
-      laneWidth / 8,
-      T.fl * gapLength(goal.x - root.x, goal.y - root.y, goal.z - root.z, false),
-    );
+    this.narrowest = laneWidth / 4;
   }
 
   /**
@@ -53,12 +55,12 @@ export class Coverage {
     const from = corner + run * heading.length;
     const to = corner + ray.reach * heading.length;
     const cost = ray.cost - corner;
-    const tolerance = T.n * width;
+    const tolerance = TOLERANCE * width;
 
     const next = this.claims.get(lane);
     let isMatched = false;
     for (let claim = next; claim; claim = claim.next) {
-      if (claim.from > from + width || claim.to < to - width) continue;
+      if (claim.from > from + width || claim.to < to - width || claim.to <= from + EPSILON) continue;
       if (claim.cost > cost + tolerance || claim.promise > promise + tolerance) continue;
       if (claim.to > to + EPSILON) return 'OUTRUN';
       isMatched = true;
@@ -75,14 +77,11 @@ export class Coverage {
     const x = ray.x + run * heading.x;
     const y = ray.y + run * heading.y;
     const z = ray.z + run * heading.z;
-    const width = this.widthAt(x, y, z) * T.u;
-    const way = (ray.slide * HEADINGS.length + heading.index) * HEADINGS.length + (ray.parent?.heading.index ?? 0);
-    let spot = mixed(
-      mixed(0, way),
-      box.min[0] * 7919 + box.min[1] * 3331 + box.max[2] * 1109 + box.max[1] * 97 + box.max[0] * 31,
-    );
+    const width = this.widthAt(x, y, z) / 2;
+    let spot = mixed(0, heading.index * HEADINGS.length + (ray.parent?.heading.index ?? 0));
+    for (let axis = 0; axis < 3; axis++) spot = mixed(spot, box.min[axis] * 64 + box.max[axis] * 16);
     spot = mixed(mixed(mixed(spot, x / width), y / width), z / width);
-    if ((this.dodges.get(spot) ?? Infinity) <= promise + T.n * width) return false;
+    if ((this.dodges.get(spot) ?? Infinity) <= promise + TOLERANCE * width) return false;
     this.dodges.set(spot, promise);
     return true;
   }
@@ -91,7 +90,7 @@ export class Coverage {
     const { root, goal } = this;
     const toRoot = gapLength(x - root.x, y - root.y, z - root.z, false);
     const toGoal = gapLength(x - goal.x, y - goal.y, z - goal.z, false);
-    const wanted = T.d * (toRoot < toGoal ? toRoot : toGoal);
+    const wanted = TAPER * (toRoot < toGoal ? toRoot : toGoal);
     let width = this.widest;
     while (width > wanted && width > this.narrowest) width /= 2;
     return width;

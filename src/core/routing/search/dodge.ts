@@ -10,7 +10,9 @@ import { HEADINGS, reverse, type Heading } from './headings';
 import { landings } from './land';
 import { pointOn, positionAlong, shortestRun, turnOff, type Ray } from './ray';
 import type { Search } from './search';
-import { T } from './tune';
+
+/** How many of the segments before a blocked ray are tried. */
+const SLIDING_SEGMENTS = 3;
 
 /** How far the ray must be carried along a heading to miss the box, by passing beside it or starting beyond it. */
 function runToClear(ray: Ray, box: Box, along: Heading): number {
@@ -78,7 +80,7 @@ function thread(search: Search, ray: Ray, { through, box }: Passage): void {
 /** Queues the ray again for each earlier segment that can be lengthened or shortened to carry it past its stop. */
 export function dodge(search: Search, ray: Ray, { box, blocker }: KeepOut): void {
   const { step } = search.kit;
-  for (let link = ray, depth = 1; link.parent && depth <= T.depth; link = link.parent, depth++) {
+  for (let link = ray, depth = 1; link.parent && depth <= SLIDING_SEGMENTS; link = link.parent, depth++) {
     const { heading, reach } = link.parent;
     const longer = stepsUp(runToClear(ray, box, heading), step);
     if (ray.slide !== -depth && link.run + longer <= reach && longer < FAR_IN / 2)

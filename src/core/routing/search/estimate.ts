@@ -3,9 +3,11 @@ import { reverse, type Heading } from './headings';
 import type { Kit } from './kit';
 import { firstTurn, type Ray } from './ray';
 import { SPLIT_HEADINGS, Splits } from './splits';
-import { T } from './tune';
 
 const SPLIT_LENGTHS = SPLIT_HEADINGS.map((index) => (index < 3 ? 1 : Math.SQRT2));
+
+/** A run too short for two elbows often needs a detour of its own. It is charged this share of an elbow. */
+const SHORT_RUN_ELBOWS = 0.3;
 
 /** Estimates the cost to the goal through empty space, elbows included. */
 export class Estimator {
@@ -34,7 +36,7 @@ export class Estimator {
     this.z = goal.z + run * heading.z;
     this.lastLength = run * heading.length;
     this.lastRoom = goal.reach - run;
-    this.shortRunCost = T.short * kit.leastTurnCost;
+    this.shortRunCost = SHORT_RUN_ELBOWS * kit.leastTurnCost;
   }
 
   measureFrom(x: number, y: number, z: number): void {
@@ -43,7 +45,6 @@ export class Estimator {
 
   /** From a point at which pipe on this heading is free to turn. */
   from(x: number, y: number, z: number, heading: Heading): number {
-    T.h++;
     const { splits } = this;
     this.measureFrom(x, y, z);
     let least = Infinity;

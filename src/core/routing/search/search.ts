@@ -15,7 +15,6 @@ import type { Kit } from './kit';
 import { meet } from './meet';
 import { meetsOwnPipe } from './ownPipe';
 import { firstTurn, type Ray } from './ray';
-import { T } from './tune';
 
 export interface Manner {
   /** How much more the estimate counts than the cost so far. At 0 the search is plain A*. */
@@ -74,7 +73,6 @@ export class Search {
       if (!ray) break;
       if (ray.promise >= this.bound()) continue;
       count++;
-      T.pops++;
       if (ray.stage === 'STOPPED' && ray.stop) dodge(this, ray, ray.stop);
       else if (this.lay(ray)) this.expand(ray, opposite);
     }
@@ -144,7 +142,6 @@ export class Search {
     const run = firstTurn(ray, this.kit.leastTakeoff, this.kit.step);
     const claim = run > ray.reach && ray.parent ? null : this.coverage.claim(ray, run);
     if (claim === 'CLAIMED') {
-      T.exp++;
       finish(this, ray);
       meet(this, opposite, ray);
       turnOffRay(this, ray);

@@ -4,13 +4,16 @@ import type { Vec3 } from '../../geometry/vector';
 import type { Job } from '../plan/job';
 import type { Kit } from '../search/kit';
 import type { Ray } from '../search/ray';
-import { T } from '../search/tune';
 import type { Task } from '../task';
 import { cellAt, freeCellsTouching, type Cell } from './cells';
 import { diagonalLengthTo, gapLength, squareLengthTo, trailFrom, trailInto, type Trail } from './trail';
 
 const MOST_TRAILS = 6000;
-const TRAILS_PER_STEP = 32;
+const TRAILS_PER_STEP = 16;
+const ELBOWS_PER_HAIRPIN = 2;
+
+/** As a share of the direct way. */
+const NEGLIGIBLE_DETOUR = 0.005;
 
 /** A trail must be this much shorter than those already in its cell to be kept. */
 const LEAST_GAIN_IN = 0.5;
@@ -55,7 +58,7 @@ export class Guide {
       const trail = trails[index];
       const length = has45s ? diagonalLengthTo(trail, x, y, z) : squareLengthTo(trail, x, y, z);
       // The estimate through empty space often holds the elbows of one hairpin already.
-      const cost = trail.hairpins > 1 ? length + (trail.hairpins - 1) * T.y * leastTurnCost : length;
+      const cost = trail.hairpins > 1 ? length + (trail.hairpins - 1) * ELBOWS_PER_HAIRPIN * leastTurnCost : length;
       if (cost < least) least = cost;
     }
     const detour = least - gapLength(x - this.goal[0], y - this.goal[1], z - this.goal[2], has45s);
@@ -79,8 +82,7 @@ export function* guideBetween(
   for (let trail = queue.pop(); trail && count < MOST_TRAILS; trail = queue.pop()) {
     if (!guide.isImprovedBy(trail)) continue;
     guide.add(trail);
-    T.fins++;
-    const isDirect = squareLengthTo(trail, x, y, z) <= directLength * (1 + T.g);
+    const isDirect = squareLengthTo(trail, x, y, z) <= directLength * (1 + NEGLIGIBLE_DETOUR);
     if (isDirect && cellAt(space, x, y, z) === trail.cell) return null;
     for (const cell of freeCellsTouching(space, trail.cell)) {
       const next = trailInto(trail, cell);

@@ -1,0 +1,58 @@
+import { subtract, type Vec3 } from '../../geometry/vector';
+import type { Failure } from '../../model/route';
+import { enclosure, gridEnclosure } from '../failure/enclosure';
+import { crowdedEnds } from '../failure/ends';
+import { NO_PATH } from '../failure/failure';
+import { routeLength } from '../rules/fittings';
+import { kitFor } from '../search/kit';
+import { gapLength } from '../space/trail';
+import type { Task } from '../task';
+import { costOf, type Job } from './job';
+import type { Effort } from './leg';
+import { polish } from './polish';
+import { findRoute, type Found } from './stages';
+
+export const USUAL: Effort = { greed: 0.2, laneWidth: 24, nodes: 2_000 };
+
+// These give up on cost for the sake of finding any route. No effort is so long that its rays pass the memory limit.
+const HASTY: Effort = { greed: 0.6, laneWidth: 16, nodes: 3_000 };
+const HEADLONG: Effort = { greed: 2, laneWidth: 8, nodes: 20_000 };
+const FINE: Effort = { greed: 1, laneWidth: 3, nodes: 25_000 };
+const FINEST: Effort = { greed: 1, laneWidth: 0.5, nodes: 25_000 };
+
+// These look for a better route once one of those has found a poor one.
+const THROUGH_CLUTTER: Effort = { greed: 0.13, laneWidth: 96, nodes: 40_000 };
+const THROUGH_A_MAZE: Effort = { greed: 0.35, laneWidth: 24, nodes: 4_000 };
+
+/** A route that is this much longer than the gap between its ends has had to wind. */
+const WINDING = 1.4;
+
+function* anyRoute(job: Job): Task<Found | Failure> {
+  const only90s = { ...job, kit: kitFor({ ...job.scene, elbowMode: '90' }, job.kit.surcharge) };
+  return (
+    crowdedEnds(job) ??
+    (yield* enclosure(job)) ??
+    (yield* findRoute(job, HASTY)) ??
+    (yield* findRoute(job, HEADLONG)) ??
+    (yield* gridEnclosure(job)) ??
+    (job.kit.has45s ? yield* findRoute(only90s, FINE) : null) ??
+    (yield* findRoute(job, FINE)) ??
+    (yield* findRoute(job, FINEST)) ??
+    NO_PATH
+  );
+}
+
+function* improved(job: Job, corners: Vec3[]): Task<Found> {
+  const { start, end } = job.scene;
+  const winds = routeLength(corners) > WINDING * gapLength(...subtract(end.point, start.point), false);
+  const better = yield* findRoute(job, winds ? THROUGH_A_MAZE : THROUGH_CLUTTER, costOf(job, corners));
+  return better ?? { corners, isSettled: true };
+}
+
+/** The usual search or, where that finds nothing, any route at all and then a patient search for a better one. */
+export function* cheapRoute(job: Job): Task<Found | Failure> {
+  const usual = yield* findRoute(job, USUAL);
+  if (usual) return usual;
+  const outcome = yield* anyRoute(job);
+  return 'corners' in outcome ? yield* improved(job, yield* polish(job, outcome.corners)) : outcome;
+}
