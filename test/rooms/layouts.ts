@@ -36,7 +36,11 @@ function services(dice: Dice, size: Vec3, count: number): SceneObstacle[] {
     const width = along < 2 && dice.share() < 0.08 ? dice.length(8, 16) : dice.length(0.875, 4.5);
     const min = dice.point([0, 0, along < 2 ? 70 : 0], [size[0], size[1], along < 2 ? size[2] - 6 : 30]);
     const length = dice.length(0.2, 0.8) * size[along];
-    return obstacle(`Pipe ${index + 1}`, min, vectorFrom((axis) => min[axis] + (axis === along ? length : width)));
+    return obstacle(
+      `Pipe ${index + 1}`,
+      min,
+      vectorFrom((axis) => min[axis] + (axis === along ? length : width)),
+    );
   });
 }
 
@@ -54,7 +58,12 @@ function partitions(dice: Dice, [x, y, z]: Vec3, count: number, isDrilled: boole
 function roomWith(size: Vec3, furnish: (size: Vec3) => SceneObstacle[][]): Layout {
   const [x, y, z] = size;
   const startZone = { min: ORIGIN, max: [x / 3, y, z] } as const;
-  return { room: roomOf(size), obstacles: furnish(size).flat(), startZone, endZone: { min: [(2 * x) / 3, 0, 0], max: size } };
+  return {
+    room: roomOf(size),
+    obstacles: furnish(size).flat(),
+    startZone,
+    endZone: { min: [(2 * x) / 3, 0, 0], max: size },
+  };
 }
 
 function openSpace(reach: number): Layout {
@@ -70,8 +79,14 @@ function maze(dice: Dice): Layout {
   const gaps = new Set<number>();
   const carve = (x: number, y: number): void => {
     visited.add(y * cells + x);
-    const isNew = ([i, j]: number[]): boolean => Math.min(i, j) >= 0 && Math.max(i, j) < cells && !visited.has(j * cells + i);
-    const neighbors = [[x - 1, y], [x + 1, y], [x, y - 1], [x, y + 1]];
+    const isNew = ([i, j]: number[]): boolean =>
+      Math.min(i, j) >= 0 && Math.max(i, j) < cells && !visited.has(j * cells + i);
+    const neighbors = [
+      [x - 1, y],
+      [x + 1, y],
+      [x, y - 1],
+      [x, y + 1],
+    ];
     while (neighbors.some(isNew)) {
       const [i, j] = dice.pick(neighbors.filter(isNew));
       gaps.add(2 * (Math.max(y, j) * cells + Math.max(x, i)) + (y === j ? 0 : 1));
@@ -109,15 +124,28 @@ export const LAYOUTS = {
   utility: (dice) =>
     roomWith(dice.point([96, 96, 96], [156, 120, 96]), (size) => [units(dice, size, 4), services(dice, size, 5)]),
   drilled: (dice) =>
-    roomWith(dice.point([160, 96, 96], [240, 140, 96]), (size) => [partitions(dice, size, 2, true), services(dice, size, 2)]),
+    roomWith(dice.point([160, 96, 96], [240, 140, 96]), (size) => [
+      partitions(dice, size, 2, true),
+      services(dice, size, 2),
+    ]),
   rooms: (dice) =>
-    roomWith(dice.point([240, 120, 96], [300, 160, 96]), (size) => [partitions(dice, size, 3, false), units(dice, size, 3)]),
+    roomWith(dice.point([240, 120, 96], [300, 160, 96]), (size) => [
+      partitions(dice, size, 3, false),
+      units(dice, size, 3),
+    ]),
   basement: (dice) =>
     roomWith(dice.point([290, 190, 96], [400, 240, 96]), (size) => [
-      partitions(dice, size, 1, false), units(dice, size, 6), columns(dice, size, 3), services(dice, size, 13),
+      partitions(dice, size, 1, false),
+      units(dice, size, 6),
+      columns(dice, size, 3),
+      services(dice, size, 13),
     ]),
   plant: (dice) =>
-    roomWith(dice.point([290, 190, 132], [400, 240, 132]), (size) => [units(dice, size, 20), columns(dice, size, 6), services(dice, size, 124)]),
+    roomWith(dice.point([290, 190, 132], [400, 240, 132]), (size) => [
+      units(dice, size, 20),
+      columns(dice, size, 6),
+      services(dice, size, 124),
+    ]),
   maze,
   site,
   hall: (dice) =>

@@ -33,8 +33,18 @@ export function roomOf([maxX, maxY, maxZ]: Vec3): Room {
 export function sceneBetween(start: SceneEnd, end: SceneEnd, changes: Partial<Scene> = {}): Scene {
   return {
     pipe: { outsideDiaIn: 2.375, socketDepthIn: 1.15625, takeoff90In: 2.4375, takeoff45In: 1.8125 },
-    start, end, elbowMode: '90', forceAlign: 'NONE', clearanceIn: 1, gridStepIn: 1,
-    rollingOffsets: false, fewestElbows: false, neverRise: false, passThrough: [], room: {}, obstacles: [],
+    start,
+    end,
+    elbowMode: '90',
+    forceAlign: 'NONE',
+    clearanceIn: 1,
+    gridStepIn: 1,
+    rollingOffsets: false,
+    fewestElbows: false,
+    neverRise: false,
+    passThrough: [],
+    room: {},
+    obstacles: [],
     ...changes,
   };
 }

@@ -39,7 +39,11 @@ function hasUsableEnds(scene: Scene): boolean {
 export function randomScene(kind: LayoutKind, seed: number, changes: Partial<Scene> = {}): Scene {
   const dice = new Dice(seed);
   const { room, obstacles, startZone, endZone } = LAYOUTS[kind](dice);
-  const drawn = { pipe: dice.pick(PIPES), clearanceIn: dice.pick([0, 0.5, 1, 1, 2]), gridStepIn: dice.pick(GRID_STEPS_IN) };
+  const drawn = {
+    pipe: dice.pick(PIPES),
+    clearanceIn: dice.pick([0, 0.5, 1, 1, 2]),
+    gridStepIn: dice.pick(GRID_STEPS_IN),
+  };
   const settings = { room, obstacles, ...drawn, ...changes };
   const step = seed % 2 === 0 ? settings.gridStepIn : 1 / 16;
   const pointIn = ({ min, max }: Box): Vec3 => dice.point(min, max);
