@@ -22,7 +22,7 @@ const CUBE_FACES: Record<QuickView, string> = {
   Corner: 'M7 9.2h10L12 17.6Z',
 };
 
-export interface Switch {
+interface Switch {
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;

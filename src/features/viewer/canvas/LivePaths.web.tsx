@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { memo, useRef, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
 import type { View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
@@ -14,13 +14,20 @@ const PaintedPath = memo(Path, dequal);
 /** Sets each path's data itself. In a browser, animated props rewrite every attribute twice, which costs more than drawing. */
 export function LivePaths({ layers, viewport, projection, drawAt, children }: LivePathsProps): ReactNode {
   const paper = useRef<View>(null);
+  const paths = useRef<SVGPathElement[]>([]);
+  useLayoutEffect(() => {
+    paths.current = Array.from((paper.current as unknown as HTMLElement).querySelectorAll('path[data-testid]'));
+  }, [layers]);
 
   function show(sheet: Sheet): void {
-    const element = paper.current as unknown as HTMLElement | null;
-    element?.querySelectorAll('path[data-testid]').forEach((path) => {
+    for (const path of paths.current) {
       const data = sheet[path.getAttribute('data-testid') as Layer] ?? '';
-      if (data || path.getAttribute('d')) path.setAttribute('d', data);
-    });
+      const wasEmpty = path.hasAttribute('display');
+      if (data || !wasEmpty) path.setAttribute('d', data);
+      // Even an empty path costs layout and paint, and about half of them are.
+      if (data && wasEmpty) path.removeAttribute('display');
+      if (!data && !wasEmpty) path.setAttribute('display', 'none');
+    }
   }
   useAnimatedReaction(
     () => projection.get(),
