@@ -37,19 +37,18 @@ function eachTable(rowsOf: (table: ProjectTable) => Row[]): ProjectRows {
 /** The rows of each project, in the order asked. It takes one statement for each table, however many projects. */
 export async function readProjectRows(database: Database, projectIds: readonly string[]): Promise<ProjectRows[]> {
   const byProject = new Map<ProjectTable, Map<SqlValue, Row[]>>();
-  await Promise.all(
-    PROJECT_TABLES.map(async (table) => {
-      const { join, projectId } = PROJECT_LINKS[table];
-      const rows = await database.getAllAsync<Row>(
-        `SELECT ${table}.*, ${projectId} AS owner FROM ${table} ${join} WHERE owner IN (SELECT value FROM json_each(?))`,
-        [JSON.stringify(projectIds)],
-      );
-      byProject.set(
-        table,
-        groupBy(rows.sort(bySeq), ({ owner }) => owner),
-      );
-    }),
-  );
+  // One at a time: on Android, expo-sqlite is not safe against statements that overlap.
+  for (const table of PROJECT_TABLES) {
+    const { join, projectId } = PROJECT_LINKS[table];
+    const rows = await database.getAllAsync<Row>(
+      `SELECT ${table}.*, ${projectId} AS owner FROM ${table} ${join} WHERE owner IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(projectIds)],
+    );
+    byProject.set(
+      table,
+      groupBy(rows.sort(bySeq), ({ owner }) => owner),
+    );
+  }
   return projectIds.map((id) => eachTable((table) => byProject.get(table)?.get(id) ?? []));
 }
 

@@ -23,7 +23,7 @@ export function Choice<Value extends string | number>(props: Props<Value>): Reac
   const { options, labelOf, pictureOf, value, onChange, columns, isDisabled, ...field } = props;
   const styles = useStyles();
   // Just too wide for one more to fit on the line; growing then evens them out.
-  const cell = columns !== undefined && { flexBasis: `${100 / (columns + 1) + 1}%` as const };
+  const cell = columns !== undefined && { width: `${100 / (columns + 1) + 1}%` as const };
   return (
     <Field {...field}>
       <Row role="radiogroup" aria-label={field.label} wrap gap="xs" align="stretch">

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useBrowserBack } from './browserExits';
 import { Button } from './Button';
-import { Layer } from './Layer';
+import { Layer } from './layer/Layer';
 import { Row } from './layout';
 import { Text } from './Text';
 import { RADIUS, SPACE, themedStyles } from './theme';
@@ -20,12 +19,11 @@ interface Props {
   onClose: () => void;
 }
 
-/** Open for as long as it is rendered. Render it inside whatever opens it, since iOS stacks only nested modals. */
+/** Open for as long as it is rendered. */
 export function Dialog({ title, message, children, confirm, closeLabel = 'Cancel', onClose }: Props): ReactNode {
   const styles = useStyles();
-  useBrowserBack(true, onClose);
   return (
-    <Layer transparent aria-label={title} onRequestClose={onClose}>
+    <Layer label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <SafeAreaView style={styles.center}>
           <View style={styles.dialog}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Column } from './layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -21,6 +22,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
 }
 
 export function FieldNote({ hint, error }: Omit<FieldProps, 'label'>): ReactNode {
+  useAnnouncement(error);
   if (error) {
     return (
       <Text role="alert" variant="label" tone="danger">

@@ -19,7 +19,7 @@ interface Props {
 export function MenuButton({ title, items }: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
 
-  // The menu stays up until the action is done: on iOS, a share sheet closes with the modal that it opened over.
+  // The menu stays up until the action is done, so that it can't be started twice.
   async function choose(item: MenuItem): Promise<void> {
     const result = item.onPress();
     if (result instanceof Promise) await result;

@@ -1,10 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useBrowserBack, useUnloadWarning } from './browserExits';
+import { useUnloadWarning } from './browserExits';
 import { IconButton } from './Button';
-import { Layer } from './Layer';
+import { Layer } from './layer/Layer';
 import { DiscardDialog } from './LeaveGuard';
 import { Page, type PageProps } from './Page';
 
@@ -19,13 +18,9 @@ export function Sheet({ hasUnsavedInput = false, onClose, ...page }: Props): Rea
   const [isAsking, setAsking] = useState(false);
   const close = (): void => (hasUnsavedInput ? setAsking(true) : onClose());
   useUnloadWarning(hasUnsavedInput);
-  useBrowserBack(true, close);
   return (
-    <Layer aria-label={page.title} onRequestClose={close}>
-      {/* On Android a modal is outside the app's own gesture root. */}
-      <GestureHandlerRootView>
-        <Page {...page} leading={<IconButton label="Close" icon={X} onPress={close} />} />
-      </GestureHandlerRootView>
+    <Layer label={page.title} onRequestClose={close}>
+      <Page {...page} leading={<IconButton label="Close" icon={X} onPress={close} />} />
       {isAsking && <DiscardDialog onDiscard={onClose} onKeep={() => setAsking(false)} />}
     </Layer>
   );

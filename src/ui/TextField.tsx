@@ -1,14 +1,18 @@
 import type { ReactNode, Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { Field, type FieldProps } from './Field';
 import { textStyles } from './textStyles';
 import { RADIUS, SPACE, TARGET_SIZE, themedStyles, useColors } from './theme';
 
-type Props = FieldProps & TextInputProps & { ref?: Ref<TextInput> };
+interface Props extends FieldProps, TextInputProps {
+  ref?: Ref<TextInput>;
+  /** Selects the text, so that typing replaces it. Not on Android, which can select again in mid-word. */
+  replacesOnFocus?: boolean;
+}
 
-export function TextField({ label, hint, error, ...props }: Props): ReactNode {
+export function TextField({ label, hint, error, replacesOnFocus, ...props }: Props): ReactNode {
   const styles = useInputStyles();
   const colors = useColors();
   return (
@@ -18,6 +22,7 @@ export function TextField({ label, hint, error, ...props }: Props): ReactNode {
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.muted}
         autoComplete="off"
+        selectTextOnFocus={replacesOnFocus && Platform.OS !== 'android'}
         {...props}
         style={[textStyles.body, styles.input, Boolean(error) && styles.invalid]}
       />

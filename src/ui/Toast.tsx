@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, useCallback, useEffect, useId, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button, IconButton, type Action } from './Button';
 import { Row } from './layout';
 import { Text } from './Text';
 import { RADIUS, SPACE, themedStyles } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const PLAIN_TOAST_MS = 5_000;
 const ACTION_TOAST_MS = 20_000;
@@ -41,10 +42,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     return () => setOutletIds((ids) => ids.filter((other) => other !== id));
   }, []);
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    if (toast.isError) return;
+    if (!toast || toast.isError) return;
     const timer = setTimeout(() => showToast(null), toast.action ? ACTION_TOAST_MS : PLAIN_TOAST_MS);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -57,7 +57,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   );
 }
 
-/** Each screen and modal has one, since a modal covers all else. The toast shows in the last to have opened. */
+/** Each screen, sheet and dialog has one. The toast shows in the last to have opened. */
 export function ToastOutlet({ errorsOnly, style }: { errorsOnly?: boolean; style?: StyleProp<ViewStyle> }): ReactNode {
   const styles = useStyles();
   const id = useId();

@@ -37,7 +37,6 @@ export function ExportDialog({ request: { project, route, unit }, onClose }: Pro
   const ready = asked.filter((_, index) => !refusals[index]);
   const reasons = refusals.filter((refusal) => refusal !== null);
 
-  // The dialog stays up until the end: on iOS, a share sheet closes with the modal that it opened over.
   const exportAs = ({ send }: Format): Promise<void> =>
     gate.guard(ready, async (latest) => {
       const request = { project: latest, route: route && routeById(latest, route.id), unit };

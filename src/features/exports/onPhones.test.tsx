@@ -15,6 +15,7 @@ import { printer } from '@/devices/printer';
 import { useProjectFiles } from '@/features/files/useProjectFiles';
 import { DevicesContext, StoreContext } from '@/features/shell/services';
 import { Store } from '@/storage/store';
+import { LayerHost } from '@/ui/layer/Layer';
 import { ToastOutlet, ToastProvider } from '@/ui/Toast';
 
 import { ExportDialog } from './ExportDialog';
@@ -22,7 +23,11 @@ import { ExportDialog } from './ExportDialog';
 // The phone's own adapters, over Expo's stand-in file system. Only their calls to the system can be checked here.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
+jest.mock('expo-router', () => ({
+  router: { navigate: jest.fn() },
+  useNavigation: jest.fn(),
+  useIsFocused: jest.fn(),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const project = formatOneProject();
@@ -41,7 +46,7 @@ const wrapper = ({ children }) => (
       <QueryClientProvider client={new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })}>
         <ToastProvider>
           <ToastOutlet />
-          {children}
+          <LayerHost>{children}</LayerHost>
         </ToastProvider>
       </QueryClientProvider>
     </StoreContext>

@@ -84,7 +84,7 @@ export function PriceFields({ control, type, startsOpen, focusedField }: Props):
 }
 
 function FieldGrid({ children }: { children: ReactNode }): ReactNode {
-  const cell = { flexGrow: 1, flexBasis: '30%', minWidth: NARROWEST_FIELD * Math.min(2, textScale()) } as const;
+  const cell = { flexGrow: 1, width: '30%', minWidth: NARROWEST_FIELD * Math.min(2, textScale()) } as const;
   return (
     <Row wrap gap="md" align="flex-start">
       {Children.map(children, (child) => (

@@ -33,7 +33,7 @@ export function NameDialog({ title, confirmLabel, initialName = '', onConfirm, o
         label="Project name"
         placeholder="Customer, address or job number"
         autoFocus
-        selectTextOnFocus
+        replacesOnFocus
         submitBehavior="submit"
         onSubmitEditing={confirm}
       />

@@ -54,7 +54,7 @@ const useStyles = themedStyles((colors) => ({
     outlineOffset: -2,
   },
   ticked: { backgroundColor: colors.successWash },
-  name: { flexGrow: 1, flexBasis: '28%' },
+  name: { flexGrow: 1, width: '28%' },
   length: { marginLeft: 'auto' },
   struck: { textDecorationLine: 'line-through' },
 }));

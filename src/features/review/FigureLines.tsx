@@ -22,6 +22,6 @@ export function FigureLines({ figures }: { figures: readonly Figure[] }): ReactN
 
 const styles = StyleSheet.create({
   line: { columnGap: SPACE.sm },
-  label: { flexGrow: 1, flexBasis: '50%' },
+  label: { flexGrow: 1, width: '50%' },
   figure: { marginLeft: 'auto', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -17,7 +17,7 @@ type Proceed = (project: Project) => unknown;
 interface CutGate {
   /**
    * Calls `proceed`, with the project as it then stands, once every route may be cut from.
-   * A sheet that asked for dimensions stays up until `proceed` is done, since on iOS a share sheet would close with it.
+   * A sheet that asked for dimensions stays up until `proceed` is done.
    */
   guard: (routes: readonly Route[], proceed: Proceed) => Promise<void>;
   dialog: ReactNode;

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SettingsProvider } from '@/features/settings/SettingsProvider';
+import { LayerHost } from '@/ui/layer/Layer';
 import { FONTS, useColors } from '@/ui/theme';
 import { ToastProvider } from '@/ui/Toast';
 
@@ -43,7 +44,12 @@ export function AppLayout(): ReactNode {
         <ToastProvider>
           <StoreProvider>
             <SettingsProvider>
-              {(hasFonts || fontError) && <Stack screenOptions={{ headerShown: false, contentStyle: ground }} />}
+              {(hasFonts || fontError) && (
+                <Stack
+                  screenOptions={{ headerShown: false, contentStyle: ground }}
+                  screenLayout={({ children }) => <LayerHost>{children}</LayerHost>}
+                />
+              )}
             </SettingsProvider>
           </StoreProvider>
         </ToastProvider>

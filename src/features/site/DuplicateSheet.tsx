@@ -77,7 +77,7 @@ function DuplicateForm({ title, project, originalName, addCopy, onClose }: Props
       footer={<Button grow variant="primary" label="Duplicate" onPress={save} />}
     >
       <Panel>
-        <FormTextField control={control} name="name" label="Name of the copy" selectTextOnFocus />
+        <FormTextField control={control} name="name" label="Name of the copy" replacesOnFocus />
         <Field
           label="Shift"
           hint="How far the copy stands from the original. Leave these at 0 for the same place."

@@ -104,7 +104,7 @@ function ObstacleEditor({ project, existing }: ProjectProps & { existing?: Obsta
           value={kind}
           onChange={chooseKind}
         />
-        <FormTextField control={control} name="name" label="Name" selectTextOnFocus />
+        <FormTextField control={control} name="name" label="Name" replacesOnFocus />
       </Panel>
       <BoxSection project={preview} form={form} />
       <OpeningsSection

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { Platform, Text, View } from 'react-native';
 
 import { FONTS, RADIUS, TARGET_SIZE, themedStyles, useColors } from '../theme';
 import { Touchable } from '../Touchable';
@@ -34,9 +34,10 @@ export function KeyCap(props: KeyCapProps): ReactNode {
       role={isOn === undefined ? 'button' : 'switch'}
       aria-checked={isOn}
       aria-label={spokenLabel}
-      tabIndex={-1}
+      // On Android this would also take the key away from TalkBack.
+      tabIndex={Platform.OS === 'web' ? -1 : undefined}
       // A little under its share, so that rounding never wraps a row early.
-      style={[styles.target, { flexBasis: `${99 * share}%`, flexGrow: 1 }]}
+      style={[styles.target, { width: `${99 * share}%`, flexGrow: 1 }]}
     >
       <View style={[styles.cap, styles[kind], isFilled && styles.main]}>
         {Icon ? (

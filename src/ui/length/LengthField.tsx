@@ -51,7 +51,7 @@ export function LengthField<Values extends FieldValues, Output>(props: Props<Val
   const [room, setRoom] = useState(Infinity);
   useImperativeHandle(ref, () => input, [input]);
 
-  const { isFocused, inputProps, replace } = useLengthInput({
+  const { isFocused, isReplacing, inputProps, replace } = useLengthInput({
     input,
     text: draft.text,
     autoFocus,
@@ -80,7 +80,12 @@ export function LengthField<Values extends FieldValues, Output>(props: Props<Val
       </Text>
       <View
         onLayout={({ nativeEvent }) => setRoom((nativeEvent.layout.width - SPACE.md) / textScale())}
-        style={[styles.box, isFocused && styles.focused, message !== undefined && styles.invalid]}
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          isReplacing && styles.replacing,
+          message !== undefined && styles.invalid,
+        ]}
       >
         <TextInput
           {...inputProps}
@@ -106,6 +111,7 @@ const useStyles = themedStyles((colors) => ({
   field: { minWidth: 0 },
   box: { borderWidth: 1, borderColor: colors.outline, borderRadius: RADIUS, backgroundColor: colors.panel },
   focused: { borderColor: colors.ink, outlineColor: colors.ink, outlineStyle: 'solid', outlineWidth: 2 },
+  replacing: { backgroundColor: colors.accentWash },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger, backgroundColor: colors.dangerWash },
   input: {
     width: '100%',

@@ -17,6 +17,8 @@ interface Options {
 
 interface LengthInput {
   isFocused: boolean;
+  /** The keypad's next key replaces the text. */
+  isReplacing: boolean;
   inputProps: TextInputProps;
   /** Sets the text as if it had been typed and the field then left. */
   replace: (text: string) => void;
@@ -88,13 +90,14 @@ export function useLengthInput(options: Options): LengthInput {
     autoComplete: 'off',
     autoCorrect: false,
     autoCapitalize: 'none',
-    // On web this prop selects a moment late, which can swallow the first key.
-    selectTextOnFocus: Platform.OS !== 'web',
     // react-native-web does not know `submitBehavior`.
     blurOnSubmit: false,
     onChangeText: change,
-    onSelectionChange: ({ nativeEvent: { selection } }) =>
-      setAllSelected(selection.start === 0 && selection.end > 0 && selection.end >= text.length),
+    onSelectionChange({ nativeEvent: { selection } }) {
+      // A phone moves the selection by itself, also between two keys, so there the first key alone replaces the text.
+      if (Platform.OS === 'web')
+        setAllSelected(selection.start === 0 && selection.end > 0 && selection.end >= text.length);
+    },
     onFocus(event) {
       setFocused(true);
       setAllSelected(true);
@@ -107,5 +110,5 @@ export function useLengthInput(options: Options): LengthInput {
     },
     onSubmitEditing: () => moveOn() || submit(),
   };
-  return { isFocused, inputProps, replace };
+  return { isFocused, isReplacing: hasKeypad && isFocused && keptText !== text, inputProps, replace };
 }

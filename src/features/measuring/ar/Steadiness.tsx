@@ -8,6 +8,7 @@ import { Badge } from '@/ui/Badge';
 import { Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import type { ArActor } from './arMachine';
 
@@ -15,14 +16,13 @@ export function Steadiness({ actor }: { actor: ArActor }): ReactNode {
   const { latest, stillRun, sighting } = useSelector(actor, ({ context }) => context);
   const steadiness = steadinessOf(stillRun);
   const isSteady = steadiness === 1;
+  const status = isSteady ? 'Steady' : latest ? 'Hold still' : 'Waiting for the sensor';
+  useAnnouncement(status);
   return (
     <Column gap="xs">
       <Row spread wrap>
-        <Row role="status" aria-live="polite">
-          <Badge
-            mood={isSteady ? 'success' : 'warning'}
-            label={isSteady ? 'Steady' : latest ? 'Hold still' : 'Waiting for the sensor'}
-          />
+        <Row role="status">
+          <Badge mood={isSteady ? 'success' : 'warning'} label={status} />
         </Row>
         {latest && <Text variant="label">{anglesOf(latest.look, sighting)}</Text>}
       </Row>

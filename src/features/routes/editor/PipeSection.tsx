@@ -16,7 +16,7 @@ export function PipeSection({ route, typed, update, showsGaps }: EditorProps): R
   return (
     <Section title="Pipe">
       <Panel>
-        <FormTextField control={typed.control} name="name" label="Route name" selectTextOnFocus onBlur={typed.save} />
+        <FormTextField control={typed.control} name="name" label="Route name" replacesOnFocus onBlur={typed.save} />
         <MaterialChoice
           hint="For pressure pipe. The app does not plan sloped drains yet."
 

@@ -1,12 +1,20 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { Modal, Platform, type ModalProps } from 'react-native';
+import { Modal } from 'react-native';
+
+import { useBrowserBack } from '../browserExits';
+import type { LayerProps } from './Layer.types';
 
 const CoverContext = createContext<(change: (count: number) => number) => void>(() => {});
 
-/** The modal under sheets and dialogs. */
-export function Layer({ children, ...modal }: ModalProps): ReactNode {
+export function LayerHost({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}
+
+/** In a browser, a modal keeps the keyboard's focus inside it. */
+export function Layer({ label, onRequestClose, children }: LayerProps): ReactNode {
   const [coverCount, countCovers] = useState(0);
   const countParentCovers = use(CoverContext);
+  useBrowserBack(true, onRequestClose);
 
   useEffect(() => {
     countParentCovers((count) => count + 1);
@@ -14,15 +22,8 @@ export function Layer({ children, ...modal }: ModalProps): ReactNode {
   }, [countParentCovers]);
 
   // react-native-web takes the role from a modal that another covers, but leaves it for screen readers to find.
-  const isHidden = Platform.OS === 'web' && coverCount > 0;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-hidden={isHidden || undefined}
-      {...modal}
-    >
+    <Modal transparent aria-label={label} aria-hidden={coverCount > 0 || undefined} onRequestClose={onRequestClose}>
       <CoverContext value={countCovers}>{children}</CoverContext>
     </Modal>
   );
