@@ -21,7 +21,12 @@ const change = fc.oneof(
   fc.oneof(plausible, fc.jsonValue({ maxDepth: 2 })).map((value) => () => value),
   fc.constant(() => undefined),
   fc.constant((old) => (Array.isArray(old) ? [...old, ...old] : old)),
-  { weight: 3, arbitrary: fc.constantFrom(1 / 16, -1, 12, -48).map((step) => (old) => (typeof old === 'number' ? old + step : old)) },
+  {
+    weight: 3,
+    arbitrary: fc
+      .constantFrom(1 / 16, -1, 12, -48)
+      .map((step) => (old) => (typeof old === 'number' ? old + step : old)),
+  },
 );
 
 const changedValues = fc.array(fc.tuple(fc.noBias(fc.nat()), change), { minLength: 1, maxLength: 3 }).map((changes) => {
@@ -57,7 +62,9 @@ test('a damaged file is refused in plain words, or opens as a project that can b
     await store.addProjects([project]);
     const stored = await store.loadProject(project.id);
     expect(readProjectFile(writeProjectFile([stored]))).toEqual({ projects: [project], rejectedRoutes: [] });
-    const points = takeoffsOf(project, project.routes).flatMap(({ fittings }) => fittings.flatMap(({ point }) => point));
+    const points = takeoffsOf(project, project.routes).flatMap(({ fittings }) =>
+      fittings.flatMap(({ point }) => point),
+    );
     expect(points.every(Number.isFinite)).toBe(true);
 
     const request = { project, unit: 'INCHES' };
