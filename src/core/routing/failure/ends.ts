@@ -1,14 +1,14 @@
+import { FACE_NORMALS } from '../../geometry/face';
 import { openingShaft } from '../../geometry/openings';
 import { segmentsWithin, type Segment } from '../../geometry/segment';
-import { EPSILON, type Vec3 } from '../../geometry/vector';
+import { distance, isSamePoint, pointAlong, type Vec3 } from '../../geometry/vector';
 import { ROLE_LABELS } from '../../model/labels';
 import { ROLES, type Failure, type Role } from '../../model/route';
 import type { Job } from '../plan/job';
 import { portsAt, type Port } from '../plan/ports';
-import { blockerName, isInside, type Blocker, type KeepOut } from '../rules/keepOuts';
+import { blockerName, isInside, mayBeCrossedAt, type Blocker } from '../rules/keepOuts';
 import { passageThrough } from '../rules/passages';
-import { FAR_IN } from '../rules/room';
-import type { Scene } from '../scene';
+import type { Scene, SceneEnd } from '../scene';
 import { firstTurn, pointOn } from '../search/ray';
 import { failureBecause } from './failure';
 
@@ -22,31 +22,29 @@ function whereItIs(scene: Scene, point: Vec3, blocker: Blocker): string {
     : `too far off the center of the opening in ${name}`;
 }
 
+/** What holds the point, leaving aside what the segment out of one of these ends may cross. */
+function holderOf({ field }: Job, point: Vec3, roles: readonly Role[]): Blocker | undefined {
+  const holders = field.keepOuts
+    .filter((keepOut) => isInside(point, keepOut.box) && !roles.some((role) => mayBeCrossedAt(role, keepOut)))
+    .map(({ blocker }) => blocker);
+  return holders.find((blocker) => typeof blocker !== 'string' && isInside(point, blocker.box)) ?? holders[0];
+}
+
+function liesAheadOf({ point: from, face }: SceneEnd, point: Vec3): boolean {
+  return isSamePoint(pointAlong(from, FACE_NORMALS[face], distance(from, point)), point);
+}
+
 /** An end or a pass-through point that lies where no pipe may go. */
 export function buriedPoint(job: Job): Failure | null {
-  const { scene, field } = job;
-  const holderOf = (point: Vec3, mayCross: (keepOut: KeepOut) => boolean): Blocker | undefined => {
-    const holders = field.keepOuts.filter((keepOut) => isInside(point, keepOut.box) && !mayCross(keepOut));
-    return (holders.find(({ blocker }) => typeof blocker !== 'string' && isInside(point, blocker.box)) ?? holders[0])
-      ?.blocker;
-  };
+  const { scene } = job;
   for (const role of ROLES) {
     const { point } = scene[role];
-    const holder = holderOf(point, (keepOut) =>
-      role === 'start' ? keepOut.firstSegmentMayCross : keepOut.lastSegmentMayCross,
-    );
+    const holder = holderOf(job, point, [role]);
     if (holder) return failureBecause(`${ROLE_LABELS[role]} is ${whereItIs(scene, point, holder)}.`, holder);
   }
   for (const [index, point] of scene.passThrough.entries()) {
-    const isAheadOf = (role: Role): boolean =>
-      portsAt(job, role).some(({ ray }) =>
-        segmentsWithin([pointOn(ray, 0), pointOn(ray, FAR_IN)], [point, point], 2 * EPSILON),
-      );
-    const holder = holderOf(
-      point,
-      (keepOut) =>
-        (keepOut.firstSegmentMayCross && isAheadOf('start')) || (keepOut.lastSegmentMayCross && isAheadOf('end')),
-    );
+    const inLine = ROLES.filter((role) => liesAheadOf(scene[role], point));
+    const holder = holderOf(job, point, inLine);
     if (!holder) continue;
     const place = whereItIs(scene, point, holder);
     const advice = place.startsWith('inside') ? ' Cut an opening there, or move the point.' : '';

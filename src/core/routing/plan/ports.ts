@@ -4,10 +4,11 @@ import type { Vec3 } from '../../geometry/vector';
 import type { Role } from '../../model/route';
 import { endNormals, existingPipe } from '../rules/ends';
 import { leadAt } from '../rules/fittings';
+import { isInside, mayBeCrossedAt } from '../rules/keepOuts';
 import { stepsUp } from '../search/grid';
 import { headingAlong, type Heading } from '../search/headings';
-import { positionAlong, rootRay, shortestRun, type Ray } from '../search/ray';
-import { entryInto, highOf, stopAt } from '../space/field';
+import { firstTurn, pointOn, positionAlong, rootRay, type Ray } from '../search/ray';
+import { highOf, lowOf } from '../space/field';
 import type { Job } from './job';
 
 /** Where a leg begins or finishes. Its ray points into the leg. */
@@ -22,17 +23,12 @@ export function portsAt({ scene, field, kit }: Job, role: Role): Port[] {
   const { point, face } = scene[role];
   return (role === 'start' ? [FACE_NORMALS[face]] : endNormals(scene)).map((normal) => {
     const ray = rootRay(point, headingAlong(normal), leadAt(scene, scene[role]));
-    const crossed: { entry: number; exit: number }[] = [];
-    for (const keepOut of field.keepOuts) {
-      const { box } = keepOut;
-      if (!(role === 'start' ? keepOut.firstSegmentMayCross : keepOut.lastSegmentMayCross)) stopAt(keepOut, ray);
-      else
-        crossed.push({ entry: entryInto(box, ray), exit: highOf(box, ray.heading) - positionAlong(ray, ray.heading) });
-    }
-    // Only the end's own segment may be in these, so the first elbow stands beyond them.
-    for (const { entry, exit } of crossed.sort((a, b) => a.entry - b.entry)) {
-      const first = Math.max(ray.earliestTurn, shortestRun(ray, kit.leastTakeoff, kit.step));
-      if (entry < first && exit > first) ray.earliestTurn = stepsUp(exit, kit.step);
+    field.cast(ray, (keepOut) => mayBeCrossedAt(role, keepOut));
+    // Only the end's own segment may be in those, so the first elbow stands beyond them.
+    const crossable = field.keepOuts.filter((keepOut) => mayBeCrossedAt(role, keepOut));
+    for (const { box } of crossable.sort((a, b) => lowOf(a.box, ray.heading) - lowOf(b.box, ray.heading))) {
+      if (!isInside(pointOn(ray, firstTurn(ray, kit.leastTakeoff, kit.step)), box)) continue;
+      ray.earliestTurn = stepsUp(highOf(box, ray.heading) - positionAlong(ray, ray.heading), kit.step);
     }
     return { ray, pipeBehind: [existingPipe(point, normal)] };
   });

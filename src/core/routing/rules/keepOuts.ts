@@ -3,6 +3,7 @@ import { FACE_NORMALS } from '../../geometry/face';
 import { solidBoxes, withCoordinate } from '../../geometry/openings';
 import { AXES, EPSILON, type Vec3 } from '../../geometry/vector';
 import { ROOM_SIDE_LABELS } from '../../model/labels';
+import type { Role } from '../../model/route';
 import type { RoomSide } from '../../model/site';
 import type { Scene, SceneEnd, SceneObstacle } from '../scene';
 import { forcedAxis } from './ends';
@@ -18,6 +19,10 @@ export interface KeepOut {
   readonly blocker: Blocker;
   readonly firstSegmentMayCross: boolean;
   readonly lastSegmentMayCross: boolean;
+}
+
+export function mayBeCrossedAt(role: Role, keepOut: KeepOut): boolean {
+  return role === 'start' ? keepOut.firstSegmentMayCross : keepOut.lastSegmentMayCross;
 }
 
 /** `"Boiler"` or `the floor`, to stand in a sentence. */

@@ -2,7 +2,7 @@ import { SLACK, stepAcross, stepsDown, stepsUp } from './grid';
 import type { Turn } from './kit';
 import { firstTurn, turnOff, type Ray } from './ray';
 import type { Search } from './search';
-import { ALL_DIAGONAL_SPLIT, SPLIT_HEADINGS, SQUARE_SPLIT, type Splits } from './splits';
+import type { Split } from './splits';
 
 /** How many of a route's latest segments may change length to aim at the goal. */
 const ELASTIC_SEGMENTS = 8;
@@ -21,19 +21,13 @@ export function pinned(ray: Ray, depth: number = ELASTIC_SEGMENTS): Ray {
   return copy;
 }
 
-function runAlong({ runs }: Splits, split: number, along: number): number {
-  for (let part = split; part < split + 3; part++)
-    if (SPLIT_HEADINGS[part] === along && runs[part] > SLACK) return runs[part];
-  return 0;
-}
-
 /** The route with the segments on the `aimed` and `nudged` headings stretched by the split's runs. */
-function restretched(ray: Ray, splits: Splits, split: number, aimed: number, nudged: number, step: number): Ray {
+function restretched(ray: Ray, view: readonly number[], split: Split, aimed: number, nudged: number, step: number): Ray {
   if (!ray.parent || (aimed | nudged) === 0) return ray;
-  const along = splits.view[ray.parent.heading.index];
+  const along = view[ray.parent.heading.index];
   const bit = (ray.stretch > 0 ? aimed : nudged) & (1 << along);
-  const parent = restretched(ray.parent, splits, split, aimed & ~bit, nudged & ~bit, step);
-  const stretch = bit ? stepsDown(runAlong(splits, split, along), step) : 0;
+  const parent = restretched(ray.parent, view, split, aimed & ~bit, nudged & ~bit, step);
+  const stretch = bit ? stepsDown(split.runAlong(along), step) : 0;
   if (parent === ray.parent && Math.abs(stretch - ray.stretch) < SLACK) return ray;
   const copy = turnOff(parent, ray.run - ray.stretch + stretch, ray.turn);
   copy.stretch = stretch;
@@ -46,8 +40,9 @@ function restretched(ray: Ray, splits: Splits, split: number, aimed: number, nud
  */
 function aim(search: Search, ray: Ray, run: number, turn: Turn, onward: number, cost: number): void {
   const { estimator, kit } = search;
-  const { splits } = estimator;
-  const { view, runs } = splits;
+  const { all, square, view } = estimator.splits;
+  const bound = search.bound();
+  const next = view[turn.heading.index];
   const own = view[ray.heading.index];
   let aimed = 0;
   let unaimed = 0;
@@ -55,31 +50,26 @@ function aim(search: Search, ray: Ray, run: number, turn: Turn, onward: number, 
     if (link.stretch > 0) aimed |= 1 << view[link.parent.heading.index];
     else unaimed |= 1 << view[link.parent.heading.index];
   }
-  unaimed &= ~(aimed | (1 << own) | (1 << view[turn.heading.index]));
+  unaimed &= ~(aimed | (1 << own) | (1 << next));
 
   let isCutShort = false;
-  for (let split = splits.first; split < SPLIT_HEADINGS.length; split += 3) {
-    if (runs[split] < -SLACK) continue;
-    let used = 0;
-    let nudged = 0;
-    for (let part = split; part < split + 3; part++) {
-      if (runs[part] <= SLACK) continue;
-      used |= 1 << SPLIT_HEADINGS[part];
-      if (runs[part] <= MOST_NUDGE * kit.shortestRuns[0]) nudged |= unaimed & (1 << SPLIT_HEADINGS[part]);
-    }
+  for (let index = 0; index < all.length; index++) {
+    const split = all[index];
+    if ((split.headings & aimed) !== aimed || cost + split.length >= bound) continue;
+    const used = split.longerThan(SLACK);
+    const nudged = used & unaimed && used & unaimed & ~split.longerThan(MOST_NUDGE * kit.shortestRuns[0]);
     const laid = aimed | nudged | (used & (1 << own));
     if (laid === 0 || (used & aimed) !== aimed) continue;
-    const promise = cost + estimator.bySplit(split, turn.heading, laid, search.bound() - cost);
-    if (promise >= search.bound()) continue;
+    const promise = cost + estimator.bySplit(split, next, laid);
+    if (promise >= bound) continue;
 
-    const gap = SQUARE_SPLIT;
-    const step = split === ALL_DIAGONAL_SPLIT ? stepAcross(runs[gap], runs[gap + 1], runs[gap + 2], kit.step) : 0;
-    const stretch = aimed & (1 << own) ? 0 : stepsDown(runAlong(splits, split, own), step);
+    const step = split.isAllDiagonal ? stepAcross(square.runA, square.runB, square.runC, kit.step) : 0;
+    const stretch = aimed & (1 << own) ? 0 : stepsDown(split.runAlong(own), step);
     if (run + stretch > ray.reach) {
       isCutShort = true;
       continue;
     }
-    const parent = restretched(ray, splits, split, aimed, nudged, step);
+    const parent = restretched(ray, view, split, aimed, nudged, step);
     if (parent === ray && stretch === 0) continue;
     const child = turnOff(parent, run + stretch, turn);
     child.stretch = stretch;
@@ -116,8 +106,8 @@ export function turnOffRay(search: Search, ray: Ray): void {
     const y = ray.y + run * heading.y + onward * next.y;
     const z = ray.z + run * heading.z + onward * next.z;
     const cost = ray.cost + run * heading.length + turn.cost + onward * next.length;
-    const promise = cost + estimator.from(x, y, z, next);
-    if (promise < search.bound()) search.enqueue(turnOff(ray, run, turn), onward, promise);
+    const promise = cost + estimator.from(x, y, z, next, search.bound() - cost);
+    if (promise < Infinity) search.enqueue(turnOff(ray, run, turn), onward, promise);
 
     // The new segment has shifted the route, so what was aimed before is aimed afresh.
     if (stretchLength > 0) estimator.measureFrom(x - stretchX, y - stretchY, z - stretchZ);

@@ -2,9 +2,7 @@ import { SLACK } from './grid';
 import { reverse, type Heading } from './headings';
 import type { Kit } from './kit';
 import { firstTurn, type Ray } from './ray';
-import { SPLIT_HEADINGS, Splits } from './splits';
-
-const SPLIT_LENGTHS = SPLIT_HEADINGS.map((index) => (index < 3 ? 1 : Math.SQRT2));
+import { Splits, type Split } from './splits';
 
 /** A run too short for two elbows often needs a detour of its own. It is charged this share of an elbow. */
 const SHORT_RUN_ELBOWS = 0.3;
@@ -43,40 +41,31 @@ export class Estimator {
     this.splits.measure(this.x - x, this.y - y, this.z - z);
   }
 
-  /** From a point at which pipe on this heading is free to turn. */
-  from(x: number, y: number, z: number, heading: Heading): number {
-    const { splits } = this;
+  /** From a point at which pipe on this heading is free to turn. Anything from `limit` up is given as Infinity. */
+  from(x: number, y: number, z: number, heading: Heading, limit: number = Infinity): number {
     this.measureFrom(x, y, z);
-    let least = Infinity;
-    for (let split = splits.first; split < SPLIT_HEADINGS.length; split += 3) {
-      if (splits.runs[split] < -SLACK) continue;
-      const cost = this.bySplit(split, heading, 0, least);
+    const { all, view } = this.splits;
+    const own = view[heading.index];
+    const unavoidable = this.lastLength + this.kit.tours.direct[own][view[this.arrival]];
+    let least = limit;
+    for (let index = 0; index < all.length; index++) {
+      if (all[index].length + unavoidable >= least) continue;
+      const cost = this.bySplit(all[index], own, 0);
       if (cost < least) least = cost;
     }
-    return least;
+    return least < limit ? least : Infinity;
   }
 
-  /**
-   * The cost of one split of the last gap, or Infinity if its pipe alone passes `limit`.
-   * `laid` has a bit for each of its headings that an earlier segment takes on.
-   */
-  bySplit(split: number, heading: Heading, laid: number, limit: number): number {
-    const { runs, view } = this.splits;
-    let cost = this.lastLength;
-    for (let part = split; part < split + 3; part++) cost += runs[part] * SPLIT_LENGTHS[part];
+  /** The cost of one split of the last gap. `laid` has a bit for each heading that an earlier segment takes on. */
+  bySplit(split: Split, own: number, laid: number): number {
     const { tours, shortestRuns } = this.kit;
-    const own = view[heading.index];
-    const arrival = view[this.arrival];
-    if (cost + tours.direct[own][arrival] >= limit) return Infinity;
-
-    let visits = 0;
-    for (let part = split; part < split + 3; part++) {
-      const run = runs[part];
-      const along = SPLIT_HEADINGS[part];
-      if (run <= SLACK || along === own || laid & (1 << along) || (along === arrival && run <= this.lastRoom)) continue;
-      visits |= 1 << along;
-      if (run < shortestRuns[along] - SLACK) cost += this.shortRunCost;
-    }
-    return cost + tours.cost(own, visits, arrival);
+    const arrival = this.splits.view[this.arrival];
+    let visits = split.longerThan(SLACK) & ~(laid | (1 << own));
+    if (visits & (1 << arrival) && split.runAlong(arrival) <= this.lastRoom) visits ^= 1 << arrival;
+    let cost = this.lastLength + split.length + tours.cost(own, visits, arrival);
+    if (visits & (1 << split.a) && split.runA < shortestRuns[split.a] - SLACK) cost += this.shortRunCost;
+    if (visits & (1 << split.b) && split.runB < shortestRuns[split.b] - SLACK) cost += this.shortRunCost;
+    if (visits & (1 << split.c) && split.runC < shortestRuns[split.c] - SLACK) cost += this.shortRunCost;
+    return cost;
   }
 }

@@ -23,7 +23,7 @@ export interface Kit {
   readonly leastTurnCost: number;
   readonly turns: readonly (readonly Turn[])[];
   /** The shortest run between two elbows. */
-  readonly shortestRuns: readonly number[];
+  readonly shortestRuns: Float64Array;
   readonly tours: Tours;
 }
 
@@ -44,8 +44,8 @@ export function kitFor(scene: Scene, surcharge: number): Kit {
   const has45s = allows45s(scene);
   const leastTakeoff = Math.min(takeoffOf(scene, 90), takeoffOf(scene, has45s ? 45 : 90));
   const leastTurnCost = TAKEOFFS_PER_ELBOW * leastTakeoff + surcharge;
-  const turns = HEADINGS.map((heading) => turnsFrom(scene, heading, surcharge));
-  const shortestRuns = HEADINGS.map(({ length }) => stepsUp((2 * leastTakeoff + SPARE_IN) / length, step));
+  const turns = Array.from(HEADINGS, (heading) => turnsFrom(scene, heading, surcharge));
+  const shortestRuns = Float64Array.from(HEADINGS, ({ length }) => stepsUp((2 * leastTakeoff + SPARE_IN) / length, step));
   const tours = new Tours({ turns, shortestRuns, has45s });
   return { step, has45s, surcharge, leastTakeoff, leastTurnCost, turns, shortestRuns, tours };
 }

@@ -2,18 +2,51 @@ import { SLACK } from './grid';
 import { HEADINGS } from './headings';
 
 const [X, Y, Z, XY, XZ, YZ] = [0, 1, 2, 3, 4, 5];
+const DIAGONAL_SAVING = 2 - Math.SQRT2;
 
-/** Three headings for each way to cross a gap with x ≥ y ≥ z ≥ 0. Only the last does without diagonals. */
-// prettier-ignore
-export const SPLIT_HEADINGS = [
-  YZ, XY, XZ,   X, XY, XZ,   Y, XY, XZ,
-  Z, XY, XZ,    X, XY, Z,    X, XY, YZ,
-  X, XZ, Y,     X, Y, YZ,    X, Y, Z,
-];
+/** One way to cross a gap: a run along each of three headings. */
+export class Split {
+  /** A bit for each of the three headings. */
+  readonly headings: number;
+  readonly a: number;
+  readonly b: number;
+  readonly c: number;
+  runA = NaN;
+  runB = NaN;
+  runC = NaN;
+  /** Infinity where this split cannot cross the gap. */
+  length = NaN;
 
-/** The only split whose runs can come out as half steps. */
-export const ALL_DIAGONAL_SPLIT = 0;
-export const SQUARE_SPLIT = SPLIT_HEADINGS.length - 3;
+  constructor(a: number, b: number, c: number) {
+    this.headings = (1 << a) | (1 << b) | (1 << c);
+    this.a = a;
+    this.b = b;
+    this.c = c;
+  }
+
+  /** Only three diagonals can come out as half steps. */
+  get isAllDiagonal(): boolean {
+    return this.a > Z;
+  }
+
+  set(runA: number, runB: number, runC: number, squareLength: number): void {
+    this.runA = runA;
+    this.runB = runB;
+    this.runC = runC;
+    const diagonalRuns = squareLength - runA - runB - runC;
+    this.length = runA < -SLACK ? Infinity : squareLength - DIAGONAL_SAVING * diagonalRuns;
+  }
+
+  /** A bit for each heading whose run is longer than this. */
+  longerThan(run: number): number {
+    return (this.runA > run ? 1 << this.a : 0) | (this.runB > run ? 1 << this.b : 0) | (this.runC > run ? 1 << this.c : 0);
+  }
+
+  runAlong(heading: number): number {
+    const run = heading === this.a ? this.runA : heading === this.b ? this.runB : heading === this.c ? this.runC : 0;
+    return run > SLACK ? run : 0;
+  }
+}
 
 // prettier-ignore
 const AXIS_ORDERS = [[0, 1, 2], [0, 2, 1], [1, 0, 2], [1, 2, 0], [2, 0, 1], [2, 1, 0]];
@@ -34,15 +67,18 @@ const VIEWS = AXIS_ORDERS.map((order) =>
  * so that one list serves every direction. This is the search's hottest code, so it is refilled in place.
  */
 export class Splits {
-  /** The first split that the elbows allow. A split is named by the index of its first run. */
-  readonly first: number;
-  /** One for each of `SPLIT_HEADINGS`. A split whose first run is negative does not apply. */
-  readonly runs = SPLIT_HEADINGS.map(() => NaN);
+  readonly square = new Split(X, Y, Z);
+  /** Those with the most diagonals, which are the shortest, come first. */
+  readonly all: readonly Split[];
   /** Each heading's index in the present view. */
   view = VIEWS[0][0];
 
   constructor(has45s: boolean) {
-    this.first = has45s ? 0 : SQUARE_SPLIT;
+    // prettier-ignore
+    this.all = !has45s ? [this.square] : [
+      new Split(YZ, XY, XZ), new Split(X, XY, XZ), new Split(Y, XY, XZ), new Split(Z, XY, XZ),
+      new Split(X, XY, Z), new Split(X, XY, YZ), new Split(X, XZ, Y), new Split(X, Y, YZ), this.square,
+    ];
   }
 
   measure(gapX: number, gapY: number, gapZ: number): void {
@@ -50,7 +86,7 @@ export class Splits {
     const x = gapX < 0 ? -gapX : gapX;
     const y = gapY < 0 ? -gapY : gapY;
     const z = gapZ < 0 ? -gapZ : gapZ;
-    if (this.first === SQUARE_SPLIT || (x >= y && y >= z)) this.fill(x, y, z, VIEWS[0][mirrored]);
+    if (this.all.length === 1 || (x >= y && y >= z)) this.fill(x, y, z, VIEWS[0][mirrored]);
     else if (x >= z && z >= y) this.fill(x, z, y, VIEWS[1][mirrored]);
     else if (y >= x && x >= z) this.fill(y, x, z, VIEWS[2][mirrored]);
     else if (y >= z) this.fill(y, z, x, VIEWS[3][mirrored]);
@@ -58,21 +94,20 @@ export class Splits {
     else this.fill(z, y, x, VIEWS[5][mirrored]);
   }
 
-  // prettier-ignore
   private fill(x: number, y: number, z: number, view: number[]): void {
-    const { runs } = this;
+    const { all } = this;
+    const total = x + y + z;
     this.view = view;
-    if (this.first !== SQUARE_SPLIT) {
-      const excess = y + z - x;
-      runs[0] = excess / 2;  runs[1] = y - excess / 2;  runs[2] = z - excess / 2;
-      runs[3] = -excess;     runs[4] = y;               runs[5] = z;
-      runs[6] = excess;      runs[7] = x - z;           runs[8] = z;
-      runs[9] = excess;      runs[10] = y;              runs[11] = x - y;
-      runs[12] = x - y;      runs[13] = y;              runs[14] = z;
-      runs[15] = x - y + z;  runs[16] = y - z;          runs[17] = z;
-      runs[18] = x - z;      runs[19] = z;              runs[20] = y;
-      runs[21] = x;          runs[22] = y - z;          runs[23] = z;
-    }
-    runs[24] = x;  runs[25] = y;  runs[26] = z;
+    this.square.set(x, y, z, total);
+    if (all.length === 1) return;
+    const excess = y + z - x;
+    all[0].set(excess / 2, y - excess / 2, z - excess / 2, total);
+    all[1].set(-excess, y, z, total);
+    all[2].set(excess, x - z, z, total);
+    all[3].set(excess, y, x - y, total);
+    all[4].set(x - y, y, z, total);
+    all[5].set(x - y + z, y - z, z, total);
+    all[6].set(x - z, z, y, total);
+    all[7].set(x, y - z, z, total);
   }
 }

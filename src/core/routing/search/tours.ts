@@ -15,10 +15,10 @@ function wasteOf({ vector, length }: Heading, has45s: boolean): number {
 export class Tours {
   /** From one heading to another, by at least one elbow. */
   readonly direct: number[][];
-  private readonly known: (Float64Array | undefined)[] = HEADINGS.map(() => undefined);
+  private readonly known = new Array<Float64Array | undefined>(HEADINGS.length).fill(undefined);
 
   constructor({ turns, shortestRuns, has45s }: Pick<Kit, 'turns' | 'shortestRuns' | 'has45s'>) {
-    this.direct = turns.map((options) => {
+    this.direct = Array.from(turns, (options) => {
       const row = new Array<number>(HEADINGS.length).fill(Infinity);
       for (const { heading, cost } of options) row[heading.index] = cost;
       return row;

@@ -1,10 +1,10 @@
 import type { Box } from '../../geometry/box';
 import type { KeepOut } from '../rules/keepOuts';
 import { SLACK } from '../search/grid';
-import { HEADINGS, reverse, type Heading } from '../search/headings';
+import { HEADINGS, LINE_COUNT, reverse, type Heading } from '../search/headings';
 import { positionAlong, type Ray } from '../search/ray';
 
-const BAND_COUNT = 64;
+const BAND_COUNT = 128;
 
 /** Where a box begins, measured along a heading. */
 export function lowOf({ min, max }: Box, { x, y, z }: Heading): number {
@@ -15,41 +15,11 @@ export function highOf(box: Box, heading: Heading): number {
   return -lowOf(box, reverse(heading));
 }
 
-/** The run at which a ray enters a box: negative if it starts inside, and Infinity if it misses. */
-export function entryInto({ min, max }: Box, ray: Ray): number {
-  let entry = -Infinity;
-  let exit = Infinity;
-  for (let axis = 0; axis < 3; axis++) {
-    const from = axis === 0 ? ray.x : axis === 1 ? ray.y : ray.z;
-    const low = min[axis] + SLACK - from;
-    const high = max[axis] - SLACK - from;
-    const move = ray.heading.vector[axis];
-    if (move === 0) {
-      if (low >= 0 || high <= 0) return Infinity;
-    } else {
-      const near = move > 0 ? low : -high;
-      const far = move > 0 ? high : -low;
-      if (near > entry) entry = near;
-      if (far < exit) exit = far;
-    }
-  }
-  return entry < exit && exit > 0 ? entry : Infinity;
-}
-
-/** Cuts the ray short if it runs into the keep-out. */
-export function stopAt(keepOut: KeepOut, ray: Ray): void {
-  const entry = entryInto(keepOut.box, ray);
-  if (entry < ray.reach) {
-    ray.reach = entry;
-    ray.stop = keepOut;
-  }
-}
-
 /** Space cut into parallel bands, each with a bit for every keep-out that reaches into it. */
 class Bands {
   readonly bits: Int32Array;
   private readonly normal: Heading;
-  private readonly words: number;
+  readonly words: number;
   private readonly from: number;
   private readonly width: number;
 
@@ -83,27 +53,61 @@ export class Field {
   readonly keepOuts: readonly KeepOut[];
   /** Holds every obstacle and every point that the route must visit. */
   readonly bounds: Box;
-  private readonly bands: (Bands | undefined)[] = HEADINGS.map(() => undefined);
+  /** The low and high side of each keep-out on each axis, in one array for the sake of the cache. */
+  private readonly sides: Float64Array;
+  private readonly bands = new Array<Bands | undefined>(LINE_COUNT);
 
   constructor(keepOuts: readonly KeepOut[], bounds: Box) {
     this.keepOuts = keepOuts;
     this.bounds = bounds;
+    this.sides = new Float64Array(6 * keepOuts.length);
+    for (let index = 0; index < keepOuts.length; index++) {
+      const { min, max } = keepOuts[index].box;
+      for (let axis = 0; axis < 3; axis++) {
+        this.sides[6 * index + 2 * axis] = min[axis] + SLACK;
+        this.sides[6 * index + 2 * axis + 1] = max[axis] - SLACK;
+      }
+    }
   }
 
-  /** Sets how far the ray reaches, and what stops it. */
-  cast(ray: Ray): void {
+  /** Sets how far the ray reaches and what stops it, ignoring the keep-outs that it may cross. */
+  cast(ray: Ray, mayCross?: (keepOut: KeepOut) => boolean): void {
     const first = this.bandsAlong(ray.heading.across[0]);
     const second = this.bandsAlong(ray.heading.across[1]);
     const firstOffset = first.offsetOf(ray);
     const secondOffset = second.offsetOf(ray);
-    for (let word = 0; word * 32 < this.keepOuts.length; word++) {
+    for (let word = 0; word < first.words; word++) {
       let candidates = first.bits[firstOffset + word] & second.bits[secondOffset + word];
       while (candidates !== 0) {
         const bit = 31 - Math.clz32(candidates);
         candidates ^= 1 << bit;
-        stopAt(this.keepOuts[word * 32 + bit], ray);
+        const index = word * 32 + bit;
+        const entry = this.entryInto(index, ray);
+        if (entry < ray.reach && !mayCross?.(this.keepOuts[index])) {
+          ray.reach = entry;
+          ray.stop = this.keepOuts[index];
+        }
       }
     }
+  }
+
+  /** The run at which a ray enters a keep-out: negative if it starts inside, and Infinity if it misses. */
+  private entryInto(index: number, ray: Ray): number {
+    const { heading } = ray;
+    let entry = -Infinity;
+    let exit = Infinity;
+    for (let axis = 0; axis < 3; axis++) {
+      const from = axis === 0 ? ray.x : axis === 1 ? ray.y : ray.z;
+      const move = axis === 0 ? heading.x : axis === 1 ? heading.y : heading.z;
+      const low = this.sides[6 * index + 2 * axis] - from;
+      const high = this.sides[6 * index + 2 * axis + 1] - from;
+      const near = move < 0 ? -high : low;
+      const far = move < 0 ? -low : high;
+      if (far <= 0 || (move === 0 && near >= 0)) return Infinity;
+      if (move !== 0 && near > entry) entry = near;
+      if (move !== 0 && far < exit) exit = far;
+    }
+    return entry < exit ? entry : Infinity;
   }
 
   private bandsAlong(normal: number): Bands {

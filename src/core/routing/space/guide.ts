@@ -8,12 +8,12 @@ import type { Task } from '../task';
 import { cellAt, freeCellsTouching, type Cell } from './cells';
 import { diagonalLengthTo, gapLength, squareLengthTo, trailFrom, trailInto, type Trail } from './trail';
 
-const MOST_TRAILS = 6000;
+const MOST_TRAILS = 6_000;
 const TRAILS_PER_STEP = 16;
 const ELBOWS_PER_HAIRPIN = 2;
 
-/** As a share of the direct way. */
-const NEGLIGIBLE_DETOUR = 0.005;
+/** In takeoffs. The search finds its own way around one this small. */
+const NEGLIGIBLE_DETOUR = 8;
 
 /** A trail must be this much shorter than those already in its cell to be kept. */
 const LEAST_GAIN_IN = 0.5;
@@ -82,7 +82,7 @@ export function* guideBetween(
   for (let trail = queue.pop(); trail && count < MOST_TRAILS; trail = queue.pop()) {
     if (!guide.isImprovedBy(trail)) continue;
     guide.add(trail);
-    const isDirect = squareLengthTo(trail, x, y, z) <= directLength * (1 + NEGLIGIBLE_DETOUR);
+    const isDirect = squareLengthTo(trail, x, y, z) <= directLength + NEGLIGIBLE_DETOUR * kit.leastTakeoff;
     if (isDirect && cellAt(space, x, y, z) === trail.cell) return null;
     for (const cell of freeCellsTouching(space, trail.cell)) {
       const next = trailInto(trail, cell);
