@@ -9,8 +9,8 @@ import { costOf, type Job } from './job';
 import { laneWidthFor } from './leg';
 import { portsAt, portThrough, type Port } from './ports';
 
-const PASSES = 2;
-const SEGMENTS_AT_A_TIME = 6;
+/** How many segments each pass replaces at a time. */
+const PASSES = [6, 4, 6];
 const NODES_EACH = 96;
 
 /** The port at one corner of a route that leads toward the corner next to it. */
@@ -27,9 +27,9 @@ function portAtCorner(job: Job, corners: readonly Vec3[], index: number, toward:
 export function* polish(job: Job, route: Vec3[]): Task<Vec3[]> {
   let corners = route;
   const tried = new Set<string>();
-  for (let pass = 0; pass < PASSES; pass++) {
+  for (const segments of PASSES) {
     for (let first = 0; first < corners.length - 3 && !job.budget.isSpent; first++) {
-      const last = Math.min(corners.length - 1, first + SEGMENTS_AT_A_TIME);
+      const last = Math.min(corners.length - 1, first + segments);
       const stretch = corners.slice(first, last + 1);
       const key = [corners[first], corners[last]].join();
       if (stretch.length === corners.length || tried.has(key)) continue;
