@@ -4,12 +4,11 @@ import { blockedEnd, buriedPoint } from './failure/ends';
 import { forcedRise } from './failure/rise';
 import { Budget, type Limits } from './plan/budget';
 import { cheapRoute, USUAL } from './plan/efforts';
-import { costOf, jobFor, type Job } from './plan/job';
+import { costOf, jobFor, withElbows, type Job } from './plan/job';
 import { polish } from './plan/polish';
 import { rolledRoute, rollOffsets } from './plan/roll';
-import { findRoute, type Found } from './plan/stages';
+import { findRoute, type Found } from './plan/findRoute';
 import type { Scene, SolveResult } from './scene';
-import { kitFor } from './search/kit';
 import type { Clock, Task } from './task';
 
 export { NO_PATH_REASON } from './failure/failure';
@@ -35,9 +34,13 @@ function* bestRoute(job: Job, found: Found): Task<Vec3[]> {
   const cheapest = yield* rolled(job, plain);
   if (!job.scene.fewestElbows) return cheapest;
 
-  const sparing = { ...job, kit: kitFor(job.scene, ROUTES_PER_ELBOW * costOf(job, plain)) };
-  const fewer = yield* findRoute(sparing, USUAL, costOf(sparing, plain));
-  const fewest = yield* rolled(sparing, yield* polished(sparing, fewer ?? { corners: plain, isSettled: false }));
+  const sparing = withElbows(job, job.scene.elbowMode, ROUTES_PER_ELBOW * costOf(job, plain));
+  let fewest = plain;
+  // Routes of 90s alone are far fewer, so a search of just those sees further.
+  for (const attempt of job.kit.has45s ? [withElbows(sparing, '90'), sparing] : [sparing]) {
+    fewest = (yield* findRoute(attempt, USUAL, costOf(sparing, fewest)))?.corners ?? fewest;
+  }
+  fewest = yield* rolled(sparing, yield* polish(sparing, fewest));
   return costOf(sparing, fewest) < costOf(sparing, cheapest) ? fewest : cheapest;
 }
 
@@ -53,6 +56,7 @@ export function* solve(
   const failure = buriedPoint(job) ?? forcedRise(job) ?? blockedEnd(job);
   if (failure) return { status: 'FAILED', failure };
 
+  yield job.budget.spend(0);
   const outcome = yield* cheapRoute(job);
   if ('corners' in outcome) return { status: 'SOLVED', corners: yield* bestRoute(job, outcome) };
   const corners = mayRoll(job) ? yield* rolledRoute(job) : null;

@@ -1,15 +1,15 @@
 import { FACE_NORMALS } from '../../geometry/face';
 import { openingShaft } from '../../geometry/openings';
-import { segmentsWithin, type Segment } from '../../geometry/segment';
+import { segmentsWithin } from '../../geometry/segment';
 import { distance, isSamePoint, pointAlong, type Vec3 } from '../../geometry/vector';
 import { ROLE_LABELS } from '../../model/labels';
 import { ROLES, type Failure, type Role } from '../../model/route';
 import type { Job } from '../plan/job';
-import { portsAt, type Port } from '../plan/ports';
+import { pipeBefore, portsAt, type Port } from '../plan/ports';
 import { blockerName, isInside, mayBeCrossedAt, type Blocker } from '../rules/keepOuts';
 import { passageThrough } from '../rules/passages';
 import type { Scene, SceneEnd } from '../scene';
-import { firstTurn, pointOn } from '../search/ray';
+import { firstTurn, pointOn, shortestRun, type Ray } from '../search/ray';
 import { failureBecause } from './failure';
 
 function whereItIs(scene: Scene, point: Vec3, blocker: Blocker): string {
@@ -53,32 +53,40 @@ export function buriedPoint(job: Job): Failure | null {
   return null;
 }
 
+function blockage(job: Job, role: Role, ray: Ray, blocker: Blocker): Failure {
+  const { leastTakeoff, step } = job.kit;
+  const subject = `${ROLE_LABELS[role]} faces ${blockerName(blocker)}`;
+  if (firstTurn(ray, leastTakeoff, 0) <= ray.reach) {
+    return failureBecause(`${subject}, with no room for an elbow on the grid. Try a finer grid step.`, blocker);
+  }
+  const nearest = shortestRun(ray, leastTakeoff, step);
+  const crossed = nearest <= ray.reach ? holderOf(job, pointOn(ray, nearest), []) : undefined;
+  if (crossed)
+    return failureBecause(
+      `${subject}, and cannot turn until it is clear of ${blockerName(crossed)}.`,
+      blocker,
+      crossed,
+    );
+  const needs = job.scene[role].straightIn > 0 ? 'its straight pipe and an elbow' : 'an elbow';
+  return failureBecause(`${subject}, with no room for ${needs}.`, blocker);
+}
+
 /** An end with something so close in front of it that no elbow fits. */
 export function blockedEnd(job: Job): Failure | null {
-  const { leastTakeoff, step } = job.kit;
   for (const role of ROLES) {
     const rays = portsAt(job, role).map(({ ray }) => ray);
-    const { stop } = rays[0];
-    if (!stop || rays.some((ray) => firstTurn(ray, leastTakeoff, step) <= ray.reach)) continue;
-    const needs = job.scene[role].straightIn > 0 ? 'its straight pipe and an elbow' : 'an elbow';
-    const isGridAtFault = rays.some((ray) => firstTurn(ray, leastTakeoff, 0) <= ray.reach);
-    const ending = isGridAtFault ? ' on the grid. Try a finer grid step.' : '.';
-    return failureBecause(
-      `${ROLE_LABELS[role]} faces ${blockerName(stop.blocker)}, with no room for ${needs}${ending}`,
-      stop.blocker,
-    );
+    const isBlocked = rays.every((ray) => firstTurn(ray, job.kit.leastTakeoff, job.kit.step) > ray.reach);
+    if (isBlocked && rays[0].stop) return blockage(job, role, rays[0], rays[0].stop.blocker);
   }
   return null;
 }
 
 /** Ends whose own pipes touch. One elbow might still join them, so this counts only once a search has failed. */
 export function crowdedEnds(job: Job): Failure | null {
-  const pipeAt = ({ ray }: Port): Segment => [
-    pointOn(ray, 0),
-    pointOn(ray, firstTurn(ray, job.kit.leastTakeoff, job.kit.step)),
-  ];
   const touches = (a: Port, b: Port): boolean =>
-    [pipeAt(b), ...b.pipeBehind].some((pipe) => segmentsWithin(pipeAt(a), pipe, job.scene.pipe.outsideDiaIn));
+    [pipeBefore(job, b), ...b.pipeBehind].some((pipe) =>
+      segmentsWithin(pipeBefore(job, a), pipe, job.scene.pipe.outsideDiaIn),
+    );
   const [start] = portsAt(job, 'start');
   const isCrowded = portsAt(job, 'end').every((end) => touches(start, end) || touches(end, start));
   return isCrowded ? failureBecause("The pipes at Start and End are in each other's way.") : null;

@@ -1,16 +1,15 @@
 import { subtract, type Vec3 } from '../../geometry/vector';
 import type { Failure } from '../../model/route';
-import { enclosure, gridEnclosure } from '../failure/enclosure';
+import { enclosure, gridEnclosure, uphillEnclosure } from '../failure/enclosure';
 import { crowdedEnds } from '../failure/ends';
 import { NO_PATH } from '../failure/failure';
 import { routeLength } from '../rules/fittings';
-import { kitFor } from '../search/kit';
 import { gapLength } from '../space/trail';
 import type { Task } from '../task';
-import { costOf, type Job } from './job';
+import { costOf, withElbows, type Job } from './job';
 import type { Effort } from './leg';
 import { polish } from './polish';
-import { findRoute, type Found } from './stages';
+import { findRoute, type Found } from './findRoute';
 
 export const USUAL: Effort = { greed: 0.2, laneWidth: 24, nodes: 2_000 };
 
@@ -28,14 +27,17 @@ const THROUGH_A_MAZE: Effort = { greed: 0.35, laneWidth: 24, nodes: 4_000 };
 const WINDING = 1.4;
 
 function* anyRoute(job: Job): Task<Found | Failure> {
-  const only90s = { ...job, kit: kitFor({ ...job.scene, elbowMode: '90' }, job.kit.surcharge) };
+  const { has45s } = job.kit;
   return (
     crowdedEnds(job) ??
     (yield* enclosure(job)) ??
+    (yield* uphillEnclosure(job)) ??
+    (has45s ? null : yield* gridEnclosure(job)) ??
     (yield* findRoute(job, HASTY)) ??
     (yield* findRoute(job, HEADLONG)) ??
-    (yield* gridEnclosure(job)) ??
-    (job.kit.has45s ? yield* findRoute(only90s, FINE) : null) ??
+    // A diagonal can slip between two corners where no grid line does, so with 45s this waits for a long search.
+    (has45s ? yield* gridEnclosure(job) : null) ??
+    (has45s ? yield* findRoute(withElbows(job, '90'), FINE) : null) ??
     (yield* findRoute(job, FINE)) ??
     (yield* findRoute(job, FINEST)) ??
     NO_PATH

@@ -1,6 +1,8 @@
 import { boxAround, boxEnlarged, type Box } from '../../geometry/box';
 import { AXES, type Vec3 } from '../../geometry/vector';
 import { MAX_END_STRAIGHT_IN } from '../../model/limits';
+import type { ElbowMode } from '../../model/route';
+import { checkRoute } from '../check';
 import { routeCost } from '../rules/fittings';
 import { keepOutsOf, type Blocker } from '../rules/keepOuts';
 import { passagesThrough, type Passage } from '../rules/passages';
@@ -68,4 +70,14 @@ export function jobFor(scene: Scene, budget: Budget): Job {
 /** The cost that the job's searches minimize. */
 export function costOf({ scene, kit }: Job, corners: readonly Vec3[]): number {
   return routeCost(scene, corners) + kit.surcharge * (corners.length - 2);
+}
+
+/** The route check, on the keep-outs that the job already has. Every route that the solver keeps has passed it. */
+export function keepsTheRules({ scene, field }: Job, corners: readonly Vec3[]): boolean {
+  return checkRoute(scene, corners, field.keepOuts) === null;
+}
+
+/** The same job with other elbows, or another price on them. */
+export function withElbows(job: Job, elbowMode: ElbowMode, surcharge: number = job.kit.surcharge): Job {
+  return { ...job, kit: kitFor({ ...job.scene, elbowMode }, surcharge) };
 }

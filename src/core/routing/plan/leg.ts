@@ -1,11 +1,10 @@
-import { distance, type Vec3 } from '../../geometry/vector';
-import { firstTurn, pointOn } from '../search/ray';
+import { distance } from '../../geometry/vector';
 import type { Manner } from '../search/search';
 import { TwoWaySearch, type Leg } from '../search/twoWay';
 import { guideBetween } from '../space/guide';
 import type { Task } from '../task';
 import type { Job } from './job';
-import type { Port } from './ports';
+import { pipeBefore } from './ports';
 
 export interface Effort {
   readonly greed: number;
@@ -32,21 +31,21 @@ export function laneWidthFor(laneWidth: number, legLength: number): number {
   return laneWidth * Math.max(1, legLength / ROOM_SIZE_IN);
 }
 
-function firstElbowOf({ kit }: Job, { ray }: Port): Vec3 {
-  return pointOn(ray, Math.min(ray.reach, firstTurn(ray, kit.leastTakeoff, kit.step)));
-}
-
 /** Leaves the best route that it finds in `leg.best`. True if it ran out of rays that could beat that route. */
 export function* searchLeg(job: Job, leg: Leg, { greed, laneWidth, nodes }: Effort): Task<boolean> {
   const { best } = leg;
   const hasRoute = (): boolean => best.corners !== null;
-  const from = firstElbowOf(job, leg.from);
-  const to = firstElbowOf(job, leg.to);
+  const [, from] = pipeBefore(job, leg.from);
+  const [, to] = pipeBefore(job, leg.to);
   const careful = new TwoWaySearch(job, leg, CAREFUL);
   const isCramped = distance(from, to) < CRAMPED * job.kit.shortestRuns[0];
-  yield* careful.run(isCramped ? CAREFUL_NODES.cramped : CAREFUL_NODES.toFind, hasRoute);
-  if (hasRoute()) yield* careful.run(isCramped ? CAREFUL_NODES.cramped : CAREFUL_NODES.toSettle, () => careful.isEitherExhausted);
-  if (careful.isEitherExhausted && best.cost < Infinity) return true;
+  yield* careful.run(
+    isCramped ? CAREFUL_NODES.cramped : CAREFUL_NODES.toFind,
+    () => hasRoute() || (careful.isEitherExhausted && careful.nodes >= CAREFUL_NODES.toFind),
+  );
+  if (hasRoute())
+    yield* careful.run(isCramped ? CAREFUL_NODES.cramped : CAREFUL_NODES.toSettle, () => careful.isEitherExhausted);
+  if (careful.isEitherExhausted) return true;
 
   const outward = yield* guideBetween(job, from, to);
   const homeward = outward && outward !== 'SEALED' ? yield* guideBetween(job, to, from) : null;

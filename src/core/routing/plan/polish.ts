@@ -1,13 +1,13 @@
 import { directionBetween, type Vec3 } from '../../geometry/vector';
 import { SPARE_IN, takeoffsAt } from '../rules/fittings';
-import { shapeFault } from '../rules/shape';
 import { Best } from '../search/best';
 import { headingAlong } from '../search/headings';
 import { TwoWaySearch } from '../search/twoWay';
 import type { Task } from '../task';
-import { costOf, type Job } from './job';
+import { costOf, keepsTheRules, type Job } from './job';
 import { laneWidthFor } from './leg';
 import { portsAt, portThrough, type Port } from './ports';
+import { tighten } from './tighten';
 
 /** How many segments each pass replaces at a time. */
 const PASSES = [6, 4, 6];
@@ -25,7 +25,7 @@ function portAtCorner(job: Job, corners: readonly Vec3[], index: number, toward:
 
 /** Searches again between each corner and one a few further on, and keeps whatever is cheaper. */
 export function* polish(job: Job, route: Vec3[]): Task<Vec3[]> {
-  let corners = route;
+  let corners = yield* tighten(job, route);
   const tried = new Set<string>();
   for (const segments of PASSES) {
     for (let first = 0; first < corners.length - 3 && !job.budget.isSpent; first++) {
@@ -36,7 +36,7 @@ export function* polish(job: Job, route: Vec3[]): Task<Vec3[]> {
       tried.add(key);
 
       const spliced = (middle: Vec3[]): Vec3[] => [...corners.slice(0, first), ...middle, ...corners.slice(last + 1)];
-      const best = new Best(costOf(job, stretch), (middle) => shapeFault(job.scene, spliced(middle)) === null);
+      const best = new Best(costOf(job, stretch), (middle) => keepsTheRules(job, spliced(middle)));
       const from = portAtCorner(job, corners, first, first + 1);
       const to = portAtCorner(job, corners, last, last - 1);
       const manner = { greed: 0.05, laneWidth: laneWidthFor(24, best.cost), doubt: 0 };
@@ -45,5 +45,5 @@ export function* polish(job: Job, route: Vec3[]): Task<Vec3[]> {
       if (best.corners) corners = spliced(best.corners);
     }
   }
-  return corners;
+  return corners === route ? corners : yield* tighten(job, corners);
 }

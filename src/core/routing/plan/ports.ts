@@ -1,6 +1,6 @@
 import { FACE_NORMALS } from '../../geometry/face';
 import type { Segment } from '../../geometry/segment';
-import type { Vec3 } from '../../geometry/vector';
+import { distance, type Vec3 } from '../../geometry/vector';
 import type { Role } from '../../model/route';
 import { endNormals, existingPipe } from '../rules/ends';
 import { leadAt } from '../rules/fittings';
@@ -39,4 +39,19 @@ export function portThrough({ field }: Job, point: Vec3, heading: Heading, lead:
   const ray = rootRay(point, heading, lead);
   field.cast(ray);
   return { ray, pipeBehind: [] };
+}
+
+/** The port moved to a point on its own ray, with all that it asks of the segment there. */
+export function portFurtherAlong({ ray: from, pipeBehind }: Port, point: Vec3): Port {
+  const length = distance(pointOn(from, 0), point);
+  const run = length / from.heading.length;
+  const ray = rootRay(point, from.heading, Math.max(0, from.turn.lead - length));
+  ray.reach = from.reach - run;
+  ray.earliestTurn = from.earliestTurn - run;
+  return { ray, pipeBehind };
+}
+
+/** The pipe from a port to the nearest place for an elbow. */
+export function pipeBefore({ kit }: Job, { ray }: Port): Segment {
+  return [pointOn(ray, 0), pointOn(ray, Math.min(ray.reach, firstTurn(ray, kit.leastTakeoff, kit.step)))];
 }

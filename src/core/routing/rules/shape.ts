@@ -1,5 +1,5 @@
 import { FACE_NORMALS } from '../../geometry/face';
-import { segmentsThrough, segmentsWithin, type Segment } from '../../geometry/segment';
+import { segmentsThrough, type Segment } from '../../geometry/segment';
 import {
   directionBetween,
   distance,
@@ -13,8 +13,9 @@ import {
 } from '../../geometry/vector';
 import { turnCosines } from '../elbows';
 import type { Scene } from '../scene';
-import { endNormals, existingPipe } from './ends';
+import { endNormals } from './ends';
 import { allows45s, leadAt, shortestStraightRoute, SPARE_IN, takeoffsAt } from './fittings';
+import { ownPipeFault } from './ownPipe';
 
 interface Shape {
   readonly segments: readonly Segment[];
@@ -87,20 +88,7 @@ const passesThroughItsPoints: Rule = ({ passThrough }, { segments, directions, l
   return passed < passThrough.length ? `The route misses pass-through point ${passed + 1}.` : null;
 };
 
-const keepsOffItself: Rule = ({ start, end, pipe }, { segments, directions }) => {
-  const last = segments.length - 1;
-  const behindStart = existingPipe(start.point, directions[0]);
-  const behindEnd = existingPipe(end.point, scale(directions[last], -1));
-  for (let index = 0; index <= last; index++) {
-    const meets = (other: Segment): boolean => segmentsWithin(segments[index], other, pipe.outsideDiaIn);
-    if (index >= 2 && meets(behindStart)) return `Segment ${index + 1} runs into the existing pipe at Start.`;
-    if (index <= last - 2 && meets(behindEnd)) return `Segment ${index + 1} runs into the existing pipe at End.`;
-    for (let later = index + 2; later <= last; later++) {
-      if (meets(segments[later])) return `Segment ${index + 1} runs into segment ${later + 1}.`;
-    }
-  }
-  return null;
-};
+const keepsOffItself: Rule = ({ pipe }, { segments }) => ownPipeFault(segments, pipe.outsideDiaIn, true);
 
 const RULES = [
   meetsTheFaces,

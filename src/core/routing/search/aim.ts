@@ -22,7 +22,14 @@ export function pinned(ray: Ray, depth: number = ELASTIC_SEGMENTS): Ray {
 }
 
 /** The route with the segments on the `aimed` and `nudged` headings stretched by the split's runs. */
-function restretched(ray: Ray, view: readonly number[], split: Split, aimed: number, nudged: number, step: number): Ray {
+function restretched(
+  ray: Ray,
+  view: readonly number[],
+  split: Split,
+  aimed: number,
+  nudged: number,
+  step: number,
+): Ray {
   if (!ray.parent || (aimed | nudged) === 0) return ray;
   const along = view[ray.parent.heading.index];
   const bit = (ray.stretch > 0 ? aimed : nudged) & (1 << along);

@@ -77,8 +77,8 @@ export class Coverage {
     const x = ray.x + run * heading.x;
     const y = ray.y + run * heading.y;
     const z = ray.z + run * heading.z;
-    const width = this.widthAt(x, y, z) / 2;
-    let spot = mixed(0, heading.index * HEADINGS.length + (ray.parent?.heading.index ?? 0));
+    const width = this.widthAt(x, y, z) / 3;
+    let spot = mixed(mixed(mixed(0, heading.index), ray.parent?.heading.index ?? 0), ray.slide);
     for (let axis = 0; axis < 3; axis++) spot = mixed(spot, box.min[axis] * 64 + box.max[axis] * 16);
     spot = mixed(mixed(mixed(spot, x / width), y / width), z / width);
     if ((this.dodges.get(spot) ?? Infinity) <= promise + TOLERANCE * width) return false;

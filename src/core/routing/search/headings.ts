@@ -1,4 +1,4 @@
-import { AXES, dot, magnitude, type Vec3 } from '../../geometry/vector';
+import { dot, magnitude, type Vec3 } from '../../geometry/vector';
 
 /** One of the six axis directions or twelve in-plane diagonals. A run of 1 along it moves by (x, y, z). */
 export interface Heading {
@@ -35,9 +35,14 @@ export function reverse(heading: Heading): Heading {
   return HEADINGS[(heading.index + LINE_COUNT) % HEADINGS.length];
 }
 
+const codeOf = (direction: readonly number[]): number =>
+  9 * Math.round(direction[0]) + 3 * Math.round(direction[1]) + Math.round(direction[2]);
+
+const HEADINGS_BY_CODE = new Map(HEADINGS.map((heading) => [codeOf(heading.vector), heading]));
+
 /** The heading along a unit vector, which must be one of the eighteen. */
-export function headingAlong(direction: Vec3): Heading {
-  const heading = HEADINGS.find(({ vector }) => AXES.every((axis) => vector[axis] === Math.round(direction[axis])));
+export function headingAlong(direction: readonly number[]): Heading {
+  const heading = HEADINGS_BY_CODE.get(codeOf(direction));
   if (!heading) throw new Error(`No heading runs along ${direction.join(', ')}.`);
   return heading;
 }

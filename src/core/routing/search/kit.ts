@@ -27,14 +27,15 @@ export interface Kit {
   readonly tours: Tours;
 }
 
-function turnsFrom(scene: Scene, from: Heading, surcharge: number): Turn[] {
+function turnsFrom(scene: Scene, from: Heading, leastLead: number, surcharge: number): Turn[] {
   const turns: Turn[] = [];
   for (const heading of HEADINGS) {
     if (!allows45s(scene) && (heading.length > 1 || from.length > 1)) continue;
     const cosine = dot(from.vector, heading.vector) / (from.length * heading.length);
     if (cosine !== 0 && Math.abs(cosine - Math.SQRT1_2) > EPSILON) continue;
     const takeoff = takeoffOf(scene, cosine === 0 ? 90 : 45);
-    turns.push({ heading, takeoff, lead: takeoff + SPARE_IN, cost: TAKEOFFS_PER_ELBOW * takeoff + surcharge });
+    const lead = Math.max(takeoff + SPARE_IN, leastLead);
+    turns.push({ heading, takeoff, lead, cost: TAKEOFFS_PER_ELBOW * takeoff + surcharge });
   }
   return turns;
 }
@@ -44,8 +45,10 @@ export function kitFor(scene: Scene, surcharge: number): Kit {
   const has45s = allows45s(scene);
   const leastTakeoff = Math.min(takeoffOf(scene, 90), takeoffOf(scene, has45s ? 45 : 90));
   const leastTurnCost = TAKEOFFS_PER_ELBOW * leastTakeoff + surcharge;
-  const turns = Array.from(HEADINGS, (heading) => turnsFrom(scene, heading, surcharge));
-  const shortestRuns = Float64Array.from(HEADINGS, ({ length }) => stepsUp((2 * leastTakeoff + SPARE_IN) / length, step));
+  // Elbows less than a diameter apart would make the pipe run into itself.
+  const leastLead = Math.max(leastTakeoff + SPARE_IN, scene.pipe.outsideDiaIn - leastTakeoff);
+  const turns = Array.from(HEADINGS, (heading) => turnsFrom(scene, heading, leastLead, surcharge));
+  const shortestRuns = Float64Array.from(HEADINGS, ({ length }) => stepsUp((leastLead + leastTakeoff) / length, step));
   const tours = new Tours({ turns, shortestRuns, has45s });
   return { step, has45s, surcharge, leastTakeoff, leastTurnCost, turns, shortestRuns, tours };
 }

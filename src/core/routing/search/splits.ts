@@ -1,5 +1,5 @@
 import { SLACK } from './grid';
-import { HEADINGS } from './headings';
+import { headingAlong, HEADINGS } from './headings';
 
 const [X, Y, Z, XY, XZ, YZ] = [0, 1, 2, 3, 4, 5];
 const DIAGONAL_SAVING = 2 - Math.SQRT2;
@@ -39,7 +39,9 @@ export class Split {
 
   /** A bit for each heading whose run is longer than this. */
   longerThan(run: number): number {
-    return (this.runA > run ? 1 << this.a : 0) | (this.runB > run ? 1 << this.b : 0) | (this.runC > run ? 1 << this.c : 0);
+    return (
+      (this.runA > run ? 1 << this.a : 0) | (this.runB > run ? 1 << this.b : 0) | (this.runC > run ? 1 << this.c : 0)
+    );
   }
 
   runAlong(heading: number): number {
@@ -50,14 +52,13 @@ export class Split {
 
 // prettier-ignore
 const AXIS_ORDERS = [[0, 1, 2], [0, 2, 1], [1, 0, 2], [1, 2, 0], [2, 0, 1], [2, 1, 0]];
-const INDEX_BY_VECTOR = new Map(HEADINGS.map(({ vector, index }) => [vector.join(), index]));
 
 /** For each order of the axes and each set of mirrored ones, what every heading's index becomes. */
 const VIEWS = AXIS_ORDERS.map((order) =>
   Array.from({ length: 8 }, (_, mirrored) =>
     HEADINGS.map(({ vector }) => {
       const seen = order.map((axis) => (mirrored & (1 << axis) ? -vector[axis] : vector[axis]));
-      return INDEX_BY_VECTOR.get(seen.join()) ?? 0;
+      return headingAlong(seen).index;
     }),
   ),
 );
