@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Path, Svg } from 'react-native-svg';
@@ -43,7 +43,7 @@ export function Header({ title, subtitle, leading, actions }: HeaderProps): Reac
   );
 }
 
-function Graduations(): ReactNode {
+const Graduations = memo(function Graduations(): ReactNode {
   const colors = useColors();
   const { width } = useWindowDimensions();
   const [height] = TICK_HEIGHTS;
@@ -56,7 +56,7 @@ function Graduations(): ReactNode {
       <Path d={ticks.join('')} stroke={colors.outline} strokeOpacity={0.7} />
     </Svg>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   header: { backgroundColor: colors.panel, borderBottomWidth: 2, borderBottomColor: colors.accent },

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from './Button';
 import { List } from './Panel';
 
-export const FIRST_PAGE = 12;
+export const FIRST_PAGE = 10;
 const NEXT_PAGE = 50;
 
 interface Props<Item> {

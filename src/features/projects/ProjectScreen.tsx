@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 
+import type { Project } from '@/core/model/project';
 import { newRoute } from '@/core/project/create';
 import { withRoute } from '@/core/project/routeEdits';
 import { ExportButton } from '@/features/exports/ExportButton';
@@ -23,6 +24,7 @@ import type { ProjectProps } from './withProject';
 export function ProjectScreen({ project }: ProjectProps): ReactNode {
   const { newId } = useDevices();
   const editProject = useEditProject(project);
+  const deferred = useDeferredValue<Project | null>(project, null);
   const isBare = project.routes.length === 0 && project.obstacles.length === 0;
 
   async function addRoute(): Promise<void> {
@@ -45,9 +47,18 @@ export function ProjectScreen({ project }: ProjectProps): ReactNode {
       }
     >
       <RoutesSection project={project} />
-      <SiteSection project={project} />
-      <ProjectCost project={project} />
-      <UnitPrices project={project} />
+      {deferred && <LowerSections project={deferred} />}
     </Screen>
   );
 }
+
+/** These follow a frame behind the routes, so that a large project opens at once. */
+const LowerSections = memo(function LowerSections({ project }: ProjectProps): ReactNode {
+  return (
+    <>
+      <SiteSection project={project} />
+      <ProjectCost project={project} />
+      <UnitPrices project={project} />
+    </>
+  );
+});

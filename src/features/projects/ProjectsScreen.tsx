@@ -5,7 +5,7 @@ import Box from 'lucide-react-native/icons/box';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { countLabel } from '@/core/model/labels';
 import { useProjectFiles } from '@/features/files/useProjectFiles';
@@ -89,7 +89,7 @@ export function ProjectsScreen(): ReactNode {
   );
 }
 
-function ProjectRow({ project }: { project: ProjectSummary }): ReactNode {
+const ProjectRow = memo(function ProjectRow({ project }: { project: ProjectSummary }): ReactNode {
   return (
     <ListRow
       title={project.name}
@@ -99,4 +99,4 @@ function ProjectRow({ project }: { project: ProjectSummary }): ReactNode {
       onPress={() => router.navigate(projectPath(project.id))}
     />
   );
-}
+});

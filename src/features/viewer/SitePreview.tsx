@@ -9,9 +9,10 @@ const MemoizedViewer = memo(Viewer);
 
 /** The picture beside an editor. It follows an edit a moment late, so that typing never waits, and not while covered. */
 export function SitePreview(props: ViewerProps): ReactNode {
-  const latest = useDeferredValue(props);
+  const latest = useDeferredValue<ViewerProps | null>(props, null);
+  const isWide = useIsWide();
   const isFocused = useIsFocused();
   const [shown, setShown] = useState(latest);
   if (isFocused && shown !== latest) setShown(latest);
-  return <MemoizedViewer {...shown} selectedSegment={props.selectedSegment} isInPage={!useIsWide()} />;
+  return shown && <MemoizedViewer {...shown} selectedSegment={props.selectedSegment} isInPage={!isWide} />;
 }
