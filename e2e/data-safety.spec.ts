@@ -92,6 +92,8 @@ test.describe('slips of the thumb', () => {
     for (const name of ['Tank', 'Supply']) {
       await fromMenu(page, name, 'Delete');
       await expect(row(page, name)).toBeHidden();
+    }
+    for (const name of ['Supply', 'Tank']) {
       await button(page, 'Undo').click();
       await expect(row(page, name)).toBeVisible();
     }

@@ -7,7 +7,6 @@ import {
   choose,
   createProject,
   dialog,
-  expectScreen,
   field,
   fillPoint,
   fromMenu,
@@ -107,10 +106,13 @@ test('an obstacle can be entered as a corner and a size, and duplicated', async 
   await createProject(page);
   await button(page, 'Add obstacle').click();
   await choose(page, 'Kind', 'Column');
-  await choose(page, 'Enter it as', 'Corner and size');
   await fillPoint(page, [10, 20, 0], 'Min');
-  await fillPoint(page, [8, '8-1/2', `8'`], 'Size');
-  await button(page, 'Save').click();
+  await field(page, 'Max X').fill('18');
+  await choose(page, 'Enter it as', 'Corner and size');
+  await expect(field(page, 'Size X')).toHaveValue('8"');
+  await field(page, 'Size Y').fill('8-1/2');
+  await field(page, 'Size Z').fill(`8'`);
+  await field(page, 'Size Z').press('Enter');
   await fromMenu(page, 'Column', 'Duplicate');
   await field(page, 'Shift X').fill(`10'`);
   await button(page, 'Duplicate').click();

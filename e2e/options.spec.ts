@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { anObstacle, aProject, aRoute } from '../test/builders';
 import {
   button,
+  choose,
   enterManually,
   expectScreen,
   field,
@@ -49,14 +50,15 @@ test('Compare sets the options side by side, and the rolling offset chosen survi
   await button(page, 'Compare').click();
 
   // Square: 60 + 12 + 8 with three 90s is 73.469 of pipe. Rolled: 60 − 14.422 + 20.396 with two 45s is 64.505.
+  // Two flat offsets take the least: 60 + 0.414 × 20 with four 45s is 64.191.
   await expect(group(page, '90 only').getByRole('group')).toHaveText([
-    'Pipe+9"73-1/2"',
+    'Pipe+9-5/16"73-1/2"',
     'Sticks1 stick of 10 ft',
     'Cost+$5.49$21.24',
     'Fittings+13 × 90°',
   ]);
   await expect(group(page, 'Rolling offsets').getByRole('group')).toHaveText([
-    'PipeShortest64-1/2"',
+    'Pipe+5/16"64-1/2"',
     'Sticks1 stick of 10 ft',
     'CostCheapest$15.75',
     'FittingsFewest2 × 45°',
@@ -137,4 +139,28 @@ test('a hub comes off its cut once, a valve splits its cut, and one that no long
   await openReview(page);
   await expect(shown(page, /It is on an elbow/).first()).toBeVisible();
   await expect(shown(page, 'Valve 24" from Start')).toBeVisible();
+});
+
+test('a laying length outlasts a slip to Male, but is not trusted for another fitting or other pipe', async ({
+  page,
+}) => {
+  await openEditor(page, { end: { point: [48, 0, 0], face: '-X', hub: { kind: 'COUPLING', layingLengthIn: 3 / 32 } } });
+  await setNode(page, 'End', { conn: 'Male' });
+  await setNode(page, 'End', { conn: 'Female' });
+  await unfold(page, /Coupling laying 3\/32"/);
+  await choose(page, 'Hub', 'Valve');
+  await expect(field(page, 'Laying length')).toHaveValue('');
+  await button(page, 'Solve').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter a length.');
+  await field(page, 'Laying length').fill('3');
+  await expect(page.getByRole('alert')).toBeHidden();
+
+  await choose(page, 'Size', '3"');
+  await solve(page);
+  await openReview(page);
+  await expect(shown(page, /entered for 2" PVC: valve 3"/)).toBeVisible();
+  await expect(group(page, 'Segments')).toBeHidden();
+  await button(page, 'They are right for 3" PVC').click();
+  // A 3 in socket is 2 deep.
+  expect((await readSegments(page))[0].cuts).toEqual(['47"']);
 });

@@ -28,7 +28,11 @@ export function aFullProject() {
     start: { point: straight[0] },
     end: { point: straight[1], face: '-X' },
   });
-  const walledIn = aRoute({ name: 'Walled in', end: { point: [102, 50, 40] } });
+  const walledIn = aRoute({
+    name: 'Walled in',
+    layingLengthsFor: { ...PVC_2, size: '1' },
+    end: { point: [102, 50, 40], hub: { kind: 'VALVE', layingLengthIn: 2 } },
+  });
   const blank = aRoute({ name: 'Blank', size: null, start: { point: null, face: null, conn: null } });
   const hole = { id: newId(), through: 'X', isRound: true, box: { min: [100, 10, 10], max: [104.5, 13, 13] } };
   const wall = anObstacle([100, 0, 0], [104.5, 96, 96], { name: 'Partition', kind: 'WALL', openings: [hole] });

@@ -49,6 +49,7 @@ function routesFrom(rows: ProjectRows): object[] {
       row.failReason === null
         ? null
         : { reason: row.failReason, obstacleId: row.failObstacleId, roomSide: row.failRoomSide },
+    layingLengthsFor: fromJson(row.layingLengthsFor),
     checklist: fromJson(row.checklist),
   }));
 }

@@ -26,6 +26,7 @@ export const MIGRATIONS: readonly string[] = [
     rollingOffsets INTEGER NOT NULL,
     fewestElbows INTEGER NOT NULL,
     neverRise INTEGER NOT NULL,
+    layingLengthsFor TEXT,
     status TEXT NOT NULL,
     failReason TEXT,
     failObstacleId TEXT,

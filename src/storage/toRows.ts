@@ -73,6 +73,7 @@ function routeRow(route: Route): Row {
     rollingOffsets: Number(route.rollingOffsets),
     fewestElbows: Number(route.fewestElbows),
     neverRise: Number(route.neverRise),
+    layingLengthsFor: route.layingLengthsFor && JSON.stringify(route.layingLengthsFor),
     failReason: failure?.reason ?? null,
     failObstacleId: failure?.obstacleId ?? null,
     failRoomSide: failure?.roomSide ?? null,

@@ -8,7 +8,7 @@ import {
   MAX_LAYING_LENGTH_IN,
   MAX_PASS_THROUGH_POINTS,
 } from './limits';
-import { MATERIALS, PipeDimensionsSchema, SIZES } from './pipe';
+import { MATERIALS, PipeDimensionsSchema, PipeTypeSchema, SIZES } from './pipe';
 import {
   DerivedPointSchema,
   IdSchema,
@@ -117,6 +117,8 @@ export const RouteSchema = v.object({
   end: RouteNodeSchema,
   passThrough: v.pipe(v.array(PassThroughPointSchema), v.maxLength(MAX_PASS_THROUGH_POINTS)),
   inlineFittings: v.pipe(v.array(InlineFittingSchema), v.maxLength(MAX_INLINE_FITTINGS)),
+  /** The pipe that the laying lengths were entered for, from a change of pipe until they have been checked. */
+  layingLengthsFor: v.nullable(PipeTypeSchema),
   status: v.picklist(ROUTE_STATUSES),
   /** Present while the route is solved, stale or converted. */
   solution: v.nullable(SolutionSchema),

@@ -46,6 +46,7 @@ export function newRoute({ routes }: Pick<Project, 'routes'>, newId: NewId): Rou
     end: newNode(newId),
     passThrough: [],
     inlineFittings: [],
+    layingLengthsFor: null,
     status: 'DRAFT',
     solution: null,
     failure: null,

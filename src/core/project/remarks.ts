@@ -1,4 +1,5 @@
-import { AXES, AXIS_NAMES, EPSILON } from '../geometry/vector';
+import { segmentEntersBox, segmentsThrough } from '../geometry/segment';
+import { AXES, AXIS_NAMES, EPSILON, subtract, type Vec3 } from '../geometry/vector';
 import { formatLength } from '../lengths/format';
 import { countLabel, FACE_WORDS, faceLabel, ROOM_SIDE_LABELS } from '../model/labels';
 import type { Project } from '../model/project';
@@ -10,12 +11,15 @@ import { sceneOf } from './sceneOf';
 import { clashesOf } from './standing';
 
 const NAMED_CLASHES = 3;
+const TAPE_MARK_IN = 1 / 16;
 
 /** Something that whoever builds the route should know. The screens and the PDF print the same words. */
 export interface Remark {
-  kind: 'FORCE_ALIGN' | 'ROOM' | 'NEAR_MISS' | 'CLASH';
+  kind: 'FORCE_ALIGN' | 'ROOM' | 'OPENING' | 'NEAR_MISS' | 'CLASH';
   title: string;
   message: string;
+  /** Where End would be in line with Start, when the difference is only noise in the measuring. */
+  linedUpEnd?: Vec3;
 }
 
 export function remarksOn(project: Project, route: Route, unit: LengthUnit): Remark[] {
@@ -23,7 +27,12 @@ export function remarksOn(project: Project, route: Route, unit: LengthUnit): Rem
   const remarks = [forceAlignRemark(route)];
   if (scene && route.solution && route.status !== 'STALE') {
     const miss = nearMiss(scene, route.solution.corners);
-    remarks.push(clashRemark(project, route), miss && nearMissRemark(miss, unit), roomRemark(scene));
+    remarks.push(
+      clashRemark(project, route),
+      miss && nearMissRemark(miss, scene, unit),
+      openingRemark(scene, route.solution.corners),
+      roomRemark(scene),
+    );
   }
   return remarks.filter((remark) => remark !== null);
 }
@@ -55,7 +64,15 @@ function clashRemark(project: Project, route: Route): Remark | null {
   };
 }
 
-function nearMissRemark({ offset, offsetIn, extraElbows }: NearMiss, unit: LengthUnit): Remark {
+function nearMissRemark({ offset, offsetIn, extraElbows }: NearMiss, { end }: Scene, unit: LengthUnit): Remark {
+  if (offsetIn < TAPE_MARK_IN - EPSILON) {
+    return {
+      kind: 'NEAR_MISS',
+      title: `The ends are ${formatLength(offsetIn, unit, 'fine')} out of line`,
+      message: `That is less than a tape can read, yet it costs ${countLabel(extraElbows, 'elbow')}. In line, they take one straight pipe.`,
+      linedUpEnd: subtract(end.point, offset),
+    };
+  }
   const moves = AXES.filter((axis) => Math.abs(offset[axis]) > EPSILON).map((axis) => {
     const face = `${offset[axis] > 0 ? '-' : '+'}${AXIS_NAMES[axis]}` as const;
     return `${formatLength(Math.abs(offset[axis]), unit)} ${FACE_WORDS[face]} (${faceLabel(face)})`;
@@ -75,5 +92,21 @@ function roomRemark(scene: Scene): Remark | null {
     title: `This route ignores ${sides.join(' and ')}`,
     message:
       'One of its ends lies beyond that side of the room, or on it facing out, so the pipe may cross it anywhere.',
+  };
+}
+
+function openingRemark({ start, end, obstacles }: Scene, corners: readonly Vec3[]): Remark | null {
+  const bypassed = obstacles.find(
+    ({ box, openings }) =>
+      openings.length > 0 &&
+      segmentEntersBox([start.point, end.point], box) &&
+      !segmentsThrough(corners).some((segment) => segmentEntersBox(segment, box)),
+  );
+  if (!bypassed) return null;
+  return {
+    kind: 'OPENING',
+    title: `This route goes around “${bypassed.name}”, not through its opening`,
+    message:
+      'That way is cheaper, or the opening is too small for the pipe. If there is no way around, give the room its ceiling and walls.',
   };
 }

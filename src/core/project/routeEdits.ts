@@ -5,6 +5,7 @@ import { withItem, withoutId } from '../collections';
 import type { Project } from '../model/project';
 import type { Role, Route, RouteNode } from '../model/route';
 import type { SolveResult } from '../routing/scene';
+import { withPipeChangeNoted } from './layingLengths';
 import { sceneOf, type RouteScene } from './sceneOf';
 import { deleteRouteBoxes } from './siteEdits';
 import { afterEvent, afterInputChange } from './status';
@@ -25,7 +26,7 @@ export function withRoute(project: Project, route: Route): Project {
 /** Its name, its valves and unions and its checklist can always change. Anything else asks for a new solve. */
 export function updateRoute(project: Project, routeId: string, change: RouteChange): Project {
   const before = routeById(project, routeId);
-  const after = withinCatalog({ ...before, ...change });
+  const after = withPipeChangeNoted(before, withinCatalog({ ...before, ...change }));
   const movesPath = !dequal(pathInputs(before), pathInputs(after));
   if (movesPath && before.status === 'CONVERTED') throw new Error(`“${before.name}” is locked. Unlock it first.`);
   const updated = withRoute(project, movesPath ? afterInputChange(after) : after);
@@ -60,7 +61,16 @@ function withinCatalog(route: Route): Route {
   return { ...route, size, elbowMode, rollingOffsets: route.rollingOffsets && elbowMode === '90_45' };
 }
 
-function pathInputs({ name, inlineFittings, checklist, start, end, passThrough, ...settings }: Route): object {
+function pathInputs({
+  name,
+  inlineFittings,
+  layingLengthsFor,
+  checklist,
+  start,
+  end,
+  passThrough,
+  ...settings
+}: Route): object {
   return { settings, points: [start, ...passThrough, end].map(({ id, source, ...measured }) => measured) };
 }
 

@@ -1,5 +1,5 @@
 import { formatLength } from '../lengths/format';
-import { ROLE_LABELS } from '../model/labels';
+import { ROLE_LABELS, pipeTypeLabel } from '../model/labels';
 import type { Project } from '../model/project';
 import type { InlineFitting, Route } from '../model/route';
 import type { LengthUnit } from '../model/settings';
@@ -12,9 +12,16 @@ import { inlineFittingText } from './text';
 export function cutRefusalOf(project: Project, route: Route, unit: LengthUnit): string | null {
   const blocker = cutBlockerOf(project, route);
   if (blocker) return `“${route.name}” ${blockerText(blocker)}`;
+  if (route.layingLengthsFor)
+    return `In “${route.name}”, the laying lengths were entered for ${pipeTypeLabel(route.layingLengthsFor)}. Check them first.`;
   const misfit = takeoffOf(project, route)?.misfits.at(0);
   if (!misfit) return null;
   return `In “${route.name}”, ${named(misfit.fitting, unit)} does not fit. ${misfitText(misfit.cause, unit)}`;
+}
+
+/** Whether the route's status reads as finished although it may not be cut from. */
+export function isHeldBack(project: Project, route: Route): boolean {
+  return (route.status === 'SOLVED' || route.status === 'CONVERTED') && cutRefusalOf(project, route, 'INCHES') !== null;
 }
 
 export function misfitText(cause: MisfitCause, unit: LengthUnit): string {

@@ -26,10 +26,11 @@ interface Props {
   type: PipeType;
   startsOpen?: boolean;
   focusedField?: PriceField;
+  onSubmit: () => void;
 }
 
 /** The prices and shop figures of one material and size. */
-export function PriceFields({ control, type, startsOpen, focusedField }: Props): ReactNode {
+export function PriceFields({ control, type, startsOpen, focusedField, onSubmit }: Props): ReactNode {
   const index = PIPE_TYPES.indexOf(type);
   const name = `entries.${index}` as const;
   const typed = useWatch({ control, name });
@@ -44,6 +45,7 @@ export function PriceFields({ control, type, startsOpen, focusedField }: Props):
       label={label}
       inputMode="decimal"
       autoFocus={field === focusedField}
+      onSubmitEditing={onSubmit}
     />
   );
   return (

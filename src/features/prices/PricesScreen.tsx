@@ -50,6 +50,7 @@ export function PricesScreen({ project }: ProjectProps): ReactNode {
   const panelFor = (type: PipeType): ReactNode => (
     <Panel key={pipeTypeLabel(type)} style={styles.folded}>
       <PriceFields
+        onSubmit={save}
         control={form.control}
         type={type}
         startsOpen={leading.includes(type)}

@@ -14,32 +14,44 @@ import { PROJECT_LIST_KEY, projectKey } from './queryKeys';
  */
 export type EditProject = (edit: ProjectEdit, options?: { undoMessage: string }) => Promise<Project | null>;
 
+interface Undo {
+  message: string;
+  before: Project;
+}
+
+/** By the project that each can be taken back from. Undoing one deletion uncovers the one before it. */
+const undos = new WeakMap<Project, Undo>();
+
 export function useEditProject({ id }: Pick<Project, 'id'>): EditProject {
   const store = useStore();
   const queryClient = useQueryClient();
   const attempt = useAttempt();
   const showToast = useToast();
 
-  const editProject: EditProject = async (edit, options) => {
-    let before: Project;
+  async function save(edit: ProjectEdit, undoFrom: (before: Project) => Undo | undefined): Promise<Project | null> {
     let saved: Project | null = null;
     await attempt('Not saved.', async () => {
-      saved = await store.editProject(id, (project) => edit((before = project)));
+      let undo: Undo | undefined;
+      saved = await store.editProject(id, (project) => {
+        undo = undoFrom(project);
+        return edit(project);
+      });
       queryClient.setQueryData(projectKey(id), saved);
       void queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
+      if (undo) offer(undo, saved);
     });
-    if (saved && options) {
-      const after: Project = saved;
-      const undo: ProjectEdit = (project) => {
-        if (project.updatedAt !== after.updatedAt) throw new Error('The project has changed since then.');
-        return before;
-      };
-      showToast({
-        message: options.undoMessage,
-        action: { label: 'Undo', icon: Undo2, onPress: () => editProject(undo) },
-      });
-    }
     return saved;
-  };
-  return editProject;
+  }
+
+  function offer(undo: Undo, after: Project): void {
+    undos.set(after, undo);
+    const restore: ProjectEdit = (project) => {
+      if (project.updatedAt !== after.updatedAt) throw new Error('The project has changed since then.');
+      return undo.before;
+    };
+    const onPress = (): Promise<unknown> => save(restore, () => undos.get(undo.before));
+    showToast({ message: undo.message, action: { label: 'Undo', icon: Undo2, onPress } });
+  }
+
+  return (edit, options) => save(edit, (before) => options && { message: options.undoMessage, before });
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { cutRefusalOf } from '@/core/takeoff/refusal';
 import { takeoffOf } from '@/core/takeoff/routeTakeoff';
 import type { RouteProps } from '@/features/projects/withProject';
+import { RouteNotices } from '@/features/routes/RouteNotices';
 import { routePath } from '@/features/shell/paths';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -26,7 +27,10 @@ export function ChecklistScreen({ project, route }: RouteProps): ReactNode {
           <Button variant="primary" label="Open Review" onPress={() => router.dismissTo(reviewPath)} />
         </EmptyState>
       ) : (
-        <Checklist project={project} route={route} />
+        <>
+          <RouteNotices project={project} route={route} />
+          <Checklist project={project} route={route} />
+        </>
       )}
     </Screen>
   );

@@ -106,6 +106,7 @@ export function InlineFittingSheet({ project, takeoff: { route, run }, fitting, 
           control={control}
           name="layingLengthIn"
           label="Laying length"
+          autoFocus={!fitting}
           hint="Between the two pipe ends inside it: its whole length, with any adapters, less both sockets."
         />
       </Panel>

@@ -5,6 +5,7 @@ import type { ScrollView } from 'react-native';
 import { pipeTypeLabel } from '@/core/model/labels';
 import type { InlineFitting } from '@/core/model/route';
 import { billOf } from '@/core/pricing/bill';
+import { cutRefusalOf } from '@/core/takeoff/refusal';
 import { dimensionFigures, originText } from '@/core/takeoff/text';
 import { DimensionsSheet } from '@/features/fittings/DimensionsSheet';
 import type { RouteProps } from '@/features/projects/withProject';
@@ -48,7 +49,7 @@ export function RouteCuts({
           actions={[{ label: 'Confirm dimensions', icon: Ruler, onPress: editDimensions }]}
         />
       )}
-      {takeoff.misfits.length === 0 && <SegmentTable takeoff={takeoff} scroller={scroller} />}
+      {!cutRefusalOf(project, route, unit) && <SegmentTable takeoff={takeoff} scroller={scroller} />}
       <InlineFittings takeoff={takeoff} onEdit={editInline} />
       <RouteMaterials project={project} bill={bill} />
       <Section title="Dimensions used">

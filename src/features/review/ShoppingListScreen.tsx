@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { pipeTypeLabel } from '@/core/model/labels';
 import { billOf } from '@/core/pricing/bill';
 import { costedRoutes, coverageText } from '@/core/pricing/cost';
+import { clashesOf } from '@/core/project/standing';
 import { DISCLAIMER } from '@/core/takeoff/text';
 import { ExportButton } from '@/features/exports/ExportButton';
 import { TotalFigure } from '@/features/prices/TotalFigure';
@@ -35,6 +36,13 @@ export function ShoppingListScreen({ project }: ProjectProps): ReactNode {
   }
   return (
     <Screen {...page} footer={<ExportButton grow variant="primary" project={project} />}>
+      {clashesOf(project).length > 0 && (
+        <Notice
+          mood="warning"
+          title="Some routes clash"
+          message="This list buys for every solved route. If some are only options for one run, delete the others first."
+        />
+      )}
       <List>
         <TotalFigure
           label="Whole sticks, fittings and hangers"

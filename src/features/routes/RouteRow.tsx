@@ -11,15 +11,16 @@ import { ListRow } from '@/ui/ListRow';
 import { SPACE } from '@/ui/theme';
 
 import { RouteMenu } from './RouteMenu';
-import { StatusBadge } from './StatusBadge';
+import { HeldBackBadge, StatusBadge } from './StatusBadge';
 
 interface Props {
   projectId: string;
   route: Route;
   hasClash: boolean;
+  isHeldBack: boolean;
 }
 
-export const RouteRow = memo(function RouteRow({ projectId, route, hasClash }: Props): ReactNode {
+export const RouteRow = memo(function RouteRow({ projectId, route, hasClash, isHeldBack }: Props): ReactNode {
   const { material, solution, status } = route;
   return (
     <ListRow
@@ -34,6 +35,7 @@ export const RouteRow = memo(function RouteRow({ projectId, route, hasClash }: P
       <Row wrap gap="xs" style={{ marginTop: SPACE.xs }}>
         <StatusBadge status={status} />
         {hasClash && <Badge mood="danger" label="Clash" />}
+        {isHeldBack && <HeldBackBadge />}
       </Row>
     </ListRow>
   );

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { countLabel } from '@/core/model/labels';
 import { clashesOf } from '@/core/project/standing';
+import { isHeldBack } from '@/core/takeoff/refusal';
 import type { ProjectProps } from '@/features/projects/withProject';
 import { projectPath } from '@/features/shell/paths';
 import { LongList } from '@/ui/LongList';
@@ -36,7 +37,14 @@ export function RoutesSection({ project }: ProjectProps): ReactNode {
         <LongList
           items={routes}
           searchLabel="Find a route"
-          renderItem={(route) => <RouteRow projectId={project.id} route={route} hasClash={clashingIds.has(route.id)} />}
+          renderItem={(route) => (
+            <RouteRow
+              projectId={project.id}
+              route={route}
+              hasClash={clashingIds.has(route.id)}
+              isHeldBack={isHeldBack(project, route)}
+            />
+          )}
         />
       )}
     </Section>

@@ -9,7 +9,6 @@ import type { RoomSide } from '@/core/model/site';
 import { sceneOf } from '@/core/project/sceneOf';
 import { removeRoomSide } from '@/core/project/siteEdits';
 import { cutBlockerOf, type CutBlocker } from '@/core/project/standing';
-import { useEditProject } from '@/features/projects/useEditProject';
 import type { RouteProps } from '@/features/projects/withProject';
 import { obstaclePath, projectPath, routePath } from '@/features/shell/paths';
 import type { Action } from '@/ui/Button';
@@ -19,14 +18,10 @@ import { useSolve } from './useSolve';
 
 /** Says why a route has failed or can't be cut from, and offers what mends it. */
 export function StandingNotice({ project, route }: RouteProps): ReactNode {
-  const editProject = useEditProject(project);
-  const { solve, progressDialog } = useSolve(project);
+  const { solve, solveAfter, progressDialog } = useSolve(project);
   const blocker = useMemo(() => cutBlockerOf(project, route), [project, route]);
 
-  async function solveWithout(side: RoomSide): Promise<void> {
-    const opened = await editProject((current) => removeRoomSide(current, side));
-    if (opened) await solve([route], opened);
-  }
+  const solveWithout = (side: RoomSide): Promise<void> => solveAfter((current) => removeRoomSide(current, side), route);
 
   const mend: Action = sceneOf(project, route)
     ? {

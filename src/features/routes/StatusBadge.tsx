@@ -18,3 +18,7 @@ const LOOKS: Record<RouteStatus, Omit<ComponentProps<typeof Badge>, 'label'>> = 
 export function StatusBadge({ status }: { status: RouteStatus }): ReactNode {
   return <Badge label={STATUS_LABELS[status]} {...LOOKS[status]} />;
 }
+
+export function HeldBackBadge(): ReactNode {
+  return <Badge mood="warning" label="No cuts: see Review" />;
+}

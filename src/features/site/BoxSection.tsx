@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { add, subtract, type Vec3 } from '@/core/geometry/vector';
+import { AXIS_NAMES, type Vec3 } from '@/core/geometry/vector';
 import type { Project } from '@/core/model/project';
 import { MeasureButtons } from '@/features/measuring/MeasureButtons';
 import { Choice } from '@/ui/Choice';
 import { FieldNote } from '@/ui/Field';
 import { Column } from '@/ui/layout';
+import { inchesOf } from '@/ui/length/draft';
 import { pointDraft, pointOf } from '@/ui/length/pointDraft';
 import { PointFields } from '@/ui/length/PointFields';
 import { useLengths } from '@/ui/length/useLengths';
@@ -27,10 +28,11 @@ const EXTENTS = {
 interface Props {
   project: Project;
   form: UseFormReturn<TypedObstacle, unknown, CheckedObstacle>;
+  onSubmit?: () => unknown;
 }
 
-export function BoxSection({ project, form: { control, setValue } }: Props): ReactNode {
-  const { unit } = useLengths();
+export function BoxSection({ project, form: { control, getValues, setValue }, onSubmit }: Props): ReactNode {
+  const { unit, draft } = useLengths();
   const { entry, ...points } = useWatch({
     control,
     compute: (typed) => ({ entry: typed.entry, min: pointOf(typed.min), extent: pointOf(typed.extent) }),
@@ -43,7 +45,11 @@ export function BoxSection({ project, form: { control, setValue } }: Props): Rea
   function chooseEntry(chosen: BoxEntry): void {
     if (chosen === entry) return;
     setValue('entry', chosen);
-    if (points.min && points.extent) fill('extent', (chosen === 'SIZE' ? subtract : add)(points.extent, points.min));
+    for (const axis of AXIS_NAMES) {
+      const [min, extent] = getValues([`min.${axis}`, `extent.${axis}`]).map(inchesOf);
+      if (min === null || extent === null) continue;
+      setValue(`extent.${axis}`, draft(chosen === 'SIZE' ? extent - min : extent + min));
+    }
   }
 
   return (
@@ -63,7 +69,7 @@ export function BoxSection({ project, form: { control, setValue } }: Props): Rea
               <Text variant="strong">{title}</Text>
               <FieldNote hint={hint} />
             </Column>
-            <PointFields control={control} name={name} label={label} />
+            <PointFields control={control} name={name} label={label} onSubmit={onSubmit} />
             {isPlace && (
               <MeasureButtons
                 project={project}

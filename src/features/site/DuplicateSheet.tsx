@@ -83,7 +83,7 @@ function DuplicateForm({ title, project, originalName, addCopy, onClose }: Props
           hint="How far the copy stands from the original. Leave these at 0 for the same place."
           error={trial.error}
         >
-          <PointFields control={control} name="shift" label="Shift" />
+          <PointFields control={control} name="shift" label="Shift" onSubmit={save} />
         </Field>
       </Panel>
     </Sheet>

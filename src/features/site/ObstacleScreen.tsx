@@ -106,7 +106,8 @@ function ObstacleEditor({ project, existing }: ProjectProps & { existing?: Obsta
         />
         <FormTextField control={control} name="name" label="Name" replacesOnFocus />
       </Panel>
-      <BoxSection project={preview} form={form} />
+      {/* A wall may still need its openings. */}
+      <BoxSection project={preview} form={form} onSubmit={kind === 'WALL' ? undefined : save} />
       <OpeningsSection
         project={project}
         obstacle={draft}

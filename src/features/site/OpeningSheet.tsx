@@ -84,9 +84,9 @@ export function OpeningSheet({ project, wall, openingId, onSave, onClose }: Prop
           value={through}
           onChange={(chosen) => setValue('through', chosen, { shouldDirty: true })}
         />
-        {SHAPES[shape].places.map(([name, label]) => (
+        {SHAPES[shape].places.map(([name, label], row) => (
           <LengthRow key={name}>
-            {axesAcross(through).map((axis) => (
+            {axesAcross(through).map((axis, column) => (
               <LengthField
                 key={axis}
                 control={control}
@@ -94,6 +94,8 @@ export function OpeningSheet({ project, wall, openingId, onSave, onClose }: Prop
                 label={label}
                 spokenLabel={`${label} ${axis}`}
                 axis={axis}
+                autoFocus={row + column === 0}
+                onSubmit={done}
               />
             ))}
           </LengthRow>
@@ -103,6 +105,7 @@ export function OpeningSheet({ project, wall, openingId, onSave, onClose }: Prop
             control={control}
             name="diameter"
             label="Diameter"
+            onSubmit={done}
             hint="The pipe goes through the center, and needs no clearance here."
           />
         )}

@@ -5,10 +5,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { pipeTypeLabel } from '@/core/model/labels';
 import { sceneOf } from '@/core/project/sceneOf';
+import { isHeldBack } from '@/core/takeoff/refusal';
 import type { RouteProps } from '@/features/projects/withProject';
 import { ConvertButton } from '@/features/routes/ConvertButton';
 import { RouteNotices } from '@/features/routes/RouteNotices';
-import { StatusBadge } from '@/features/routes/StatusBadge';
+import { HeldBackBadge, StatusBadge } from '@/features/routes/StatusBadge';
 import { routePath, type RoutePage } from '@/features/shell/paths';
 import { Button, IconButton } from '@/ui/Button';
 import { Column } from '@/ui/layout';
@@ -66,7 +67,7 @@ export function RouteViewScreen({ project, route }: RouteProps): ReactNode {
         routeId={id}
         selectedSegment={selected}
         onSelectSegment={select}
-        badge={<StatusBadge status={status} />}
+        badge={isHeldBack(project, route) ? <HeldBackBadge /> : <StatusBadge status={status} />}
         callout={
           selected !== null && <SegmentCallout project={project} route={route} index={selected} onSelect={select} />
         }

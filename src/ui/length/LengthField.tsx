@@ -25,7 +25,7 @@ export interface LengthFieldOptions {
   autoFocus?: boolean;
   /** Editing has ended: by leaving the field, or by Enter, Next or Done. */
   onCommit?: () => unknown;
-  /** Enter was pressed in the page's last length field. */
+  /** Enter or Done was pressed in the page's last length field. */
   onSubmit?: () => unknown;
 }
 

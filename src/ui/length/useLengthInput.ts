@@ -33,6 +33,7 @@ export function useLengthInput(options: Options): LengthInput {
   const [isAllSelected, setAllSelected] = useState(false);
   const submit = useOneAtATime(() => onSubmit?.());
   const isCommitted = useRef(false);
+  const hasKeyboard = useRef(false);
   const keptText = isAllSelected ? '' : text;
 
   function change(next: string): void {
@@ -61,7 +62,7 @@ export function useLengthInput(options: Options): LengthInput {
   }
 
   const pressKey = useEffectEvent((key: LengthKey) => change(afterKey(keptText, key) ?? text));
-  const pressNext = useEffectEvent(moveOn);
+  const pressNext = useEffectEvent(() => moveOn() || submit());
 
   useEffect(() => (input ? host.addField(input) : undefined), [host, input]);
 
@@ -93,7 +94,17 @@ export function useLengthInput(options: Options): LengthInput {
     // react-native-web does not know `submitBehavior`.
     blurOnSubmit: false,
     onChangeText: change,
+    onKeyPress: () => (hasKeyboard.current = true),
     onSelectionChange({ nativeEvent: { selection } }) {
+      // The keypad works at the end of the text, so that is where the caret belongs.
+      if (
+        input &&
+        hasKeypad &&
+        !hasKeyboard.current &&
+        selection.start === selection.end &&
+        selection.end < text.length
+      )
+        moveCaret(input, text.length);
       // A phone moves the selection by itself, also between two keys, so there the first key alone replaces the text.
       if (Platform.OS === 'web')
         setAllSelected(selection.start === 0 && selection.end > 0 && selection.end >= text.length);
@@ -111,4 +122,9 @@ export function useLengthInput(options: Options): LengthInput {
     onSubmitEditing: () => moveOn() || submit(),
   };
   return { isFocused, isReplacing: hasKeypad && isFocused && keptText !== text, inputProps, replace };
+}
+
+function moveCaret(input: TextInput, position: number): void {
+  if (Platform.OS === 'web') (input as unknown as HTMLInputElement).setSelectionRange(position, position);
+  else input.setSelection(position, position);
 }

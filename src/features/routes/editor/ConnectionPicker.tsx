@@ -18,7 +18,7 @@ const WORDS: Record<Connection, { label: string; meaning: string; measuring: str
   FEMALE: {
     label: 'Female',
     meaning: 'New hub slips over an existing pipe',
-    measuring: "Measure to the center of the existing pipe's end. Nothing is added to the cut.",
+    measuring: "Measure to the center of the existing pipe's end. The cut gains no socket depth.",
   },
 };
 

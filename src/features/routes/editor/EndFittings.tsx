@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { FITTING_LABELS } from '@/core/model/labels';
 import { HUB_KINDS, type Role, type RouteNode } from '@/core/model/route';
@@ -19,10 +19,10 @@ interface Props {
   typed: TypedSettings;
 }
 
-export function EndFittings({ role, node, typed: { control, save } }: Props): ReactNode {
+export function EndFittings({ role, node, typed: { control, save, chooseHub } }: Props): ReactNode {
   const { format } = useLengths();
   const { errors } = useFormState({ control });
-  const { value: hubKind, onChange: setHubKind } = useController({ control, name: `${role}.hub.kind` }).field;
+  const hubKind = useWatch({ control, name: `${role}.hub.kind` });
   const isFemale = node.conn === 'FEMALE';
   return (
     <Fold
@@ -38,14 +38,13 @@ export function EndFittings({ role, node, typed: { control, save } }: Props): Re
           labelOf={(kind) => (kind === NO_HUB ? 'Not named' : FITTING_LABELS[kind])}
           columns={3}
           value={hubKind}
-          onChange={(kind) => {
-            setHubKind(kind);
-            return save();
-          }}
+          onChange={(kind) => chooseHub(role, kind)}
         />
       )}
-      {hubKind !== NO_HUB && (
+      {isFemale && hubKind !== NO_HUB && (
         <LengthField
+          key={hubKind}
+          autoFocus={hubKind !== node.hub?.kind}
           control={control}
           name={`${role}.hub.layingLengthIn`}
           label="Laying length"

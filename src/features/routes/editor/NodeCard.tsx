@@ -28,9 +28,8 @@ export function NodeCard({ project, route, role, typed, showsGaps }: EditorProps
   const check = (point: Vec3): string | null =>
     otherPoint && isSamePoint(point, otherPoint) ? "Start and End can't be the same point. Change one of them." : null;
 
-  function chooseConnection(conn: Connection): void {
-    if (conn === 'MALE') typed.clearHub(role);
-    void update({ conn });
+  async function chooseConnection(conn: Connection): Promise<void> {
+    if (conn !== node.conn && (await update({ conn }))) typed.followConnection(role);
   }
 
   return (

@@ -9,9 +9,10 @@ import { Panel } from '@/ui/Panel';
 import { Section } from '@/ui/Section';
 import { FormTextField } from '@/ui/TextField';
 
+import { LayingLengthsNotice } from '../LayingLengthsNotice';
 import type { EditorProps } from './editorProps';
 
-export function PipeSection({ route, typed, update, showsGaps }: EditorProps): ReactNode {
+export function PipeSection({ project, route, typed, update, showsGaps }: EditorProps): ReactNode {
   const has45 = offers45(route.material);
   return (
     <Section title="Pipe">
@@ -43,6 +44,7 @@ export function PipeSection({ route, typed, update, showsGaps }: EditorProps): R
           onChange={(elbowMode) => update({ elbowMode })}
         />
       </Panel>
+      <LayingLengthsNotice project={project} route={route} />
     </Section>
   );
 }

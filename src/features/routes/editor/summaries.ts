@@ -1,9 +1,10 @@
 import { countLabel, FITTING_LABELS } from '@/core/model/labels';
 import type { Route, RouteNode } from '@/core/model/route';
+import type { Lengths } from '@/ui/length/useLengths';
 
 // One line each for what a fold holds, so that no setting in force is out of sight.
 
-type Format = (inches: number) => string;
+type Format = Lengths['format'];
 
 function line(parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -11,7 +12,7 @@ function line(parts: (string | false | null)[]): string {
 
 export function endFittingsSummary({ hub, straightIn }: RouteNode, format: Format): string {
   return line([
-    hub && `${FITTING_LABELS[hub.kind]} laying ${format(hub.layingLengthIn)}`,
+    hub && `${FITTING_LABELS[hub.kind]} laying ${format(hub.layingLengthIn, 'fine')}`,
     straightIn > 0 && `${format(straightIn)} straight`,
   ]);
 }

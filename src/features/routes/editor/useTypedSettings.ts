@@ -1,8 +1,9 @@
 import { dequal } from 'dequal';
-import { useState } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useEffect, useRef, useState } from 'react';
+import { useWatch, type Control, type FieldPath } from 'react-hook-form';
 import * as v from 'valibot';
 
+import { pipeTypeLabel } from '@/core/model/labels';
 import { MAX_CLEARANCE_IN, MAX_END_STRAIGHT_IN, MAX_LAYING_LENGTH_IN } from '@/core/model/limits';
 import { NameSchema } from '@/core/model/primitives';
 import type { Project } from '@/core/model/project';
@@ -39,7 +40,9 @@ export interface TypedSettings {
   isUnsaved: boolean;
   /** Resolves to the project as saved, or to null where a field has an error or the save failed. */
   save: () => Promise<Project | null>;
-  clearHub: (role: Role) => void;
+  chooseHub: (role: Role, kind: Typed[Role]['hub']['kind']) => void;
+  /** A male end has no hub. One that was fully entered waits in the form, for a return to female in the same pipe. */
+  followConnection: (role: Role) => void;
 }
 
 /** The route's typed fields. Choices are saved as they are tapped; these are saved when editing ends. */
@@ -49,7 +52,10 @@ export function useTypedSettings({ project, route }: RouteProps): TypedSettings 
   const [saved, setSaved] = useState((): Typed => {
     const typedEnd = ({ straightIn, hub }: RouteNode): Typed[Role] => ({
       straightIn: draft(straightIn || null),
-      hub: { kind: hub?.kind ?? NO_HUB, layingLengthIn: draft(hub?.layingLengthIn ?? null) } as Typed[Role]['hub'],
+      hub: {
+        kind: hub?.kind ?? NO_HUB,
+        layingLengthIn: draft(hub?.layingLengthIn ?? null, 'fine'),
+      } as Typed[Role]['hub'],
     });
     return {
       name: route.name,
@@ -58,7 +64,8 @@ export function useTypedSettings({ project, route }: RouteProps): TypedSettings 
       end: typedEnd(route.end),
     };
   });
-  const { control, trigger, getValues, setValue } = useSchemaForm(TypedSettingsSchema, saved);
+  const { control, trigger, getValues, setValue, subscribe, clearErrors } = useSchemaForm(TypedSettingsSchema, saved);
+  const hubPipes = useRef({ start: '', end: '' });
   const isUnsaved = !dequal(useWatch({ control }), saved);
 
   async function save(): Promise<Project | null> {
@@ -71,12 +78,33 @@ export function useTypedSettings({ project, route }: RouteProps): TypedSettings 
     return stored;
   }
 
-  function clearHub(role: Role): void {
-    setValue(`${role}.hub.kind`, NO_HUB);
-    void save();
+  function chooseHub(role: Role, kind: Typed[Role]['hub']['kind']): void {
+    if (kind === getValues(`${role}.hub.kind`)) return;
+    setValue(`${role}.hub.kind`, kind);
+    // Another fitting lays another length.
+    setValue(`${role}.hub.layingLengthIn`, draft(null));
+    if (kind === NO_HUB) void save();
   }
 
-  return { control, isUnsaved, save, clearHub };
+  function followConnection(role: Role): void {
+    if (route[role].hub) hubPipes.current[role] = pipeTypeLabel(route.layingLengthsFor ?? route);
+    const isStillGood =
+      hubPipes.current[role] === pipeTypeLabel(route) && v.is(EndSchema.entries.hub, getValues(`${role}.hub`));
+    if (isStillGood) void save();
+    else chooseHub(role, NO_HUB);
+  }
+
+  // An error goes as soon as its field is retyped. Waiting for the blur would move the page under the next tap.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name, type }) => type === 'change' && clearErrors(name as FieldPath<Typed>),
+      }),
+    [subscribe, clearErrors],
+  );
+
+  return { control, isUnsaved, save, chooseHub, followConnection };
 }
 
 function withSettings(project: Project, routeId: string, { name, clearanceIn, ...ends }: Checked): Project {
