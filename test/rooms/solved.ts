@@ -1,6 +1,9 @@
 import { solve } from '@/core/routing/solve';
 import { runToEnd } from '@/core/routing/task';
 
+// Each look-up of a global is slow in jest's sandbox.
+const { max } = Math;
+
 export const stoppedClock = { clock: () => 0 };
 
 export const resultOf = (scene) => runToEnd(solve(scene, stoppedClock));
@@ -28,8 +31,8 @@ export function costOf({ pipe }, corners) {
 }
 
 /** The distance from a point to a box, along the axis on which it is greatest. It is negative inside. */
-export const gapBetween = (point, { min, max }) =>
-  Math.max(...point.map((value, axis) => Math.max(min[axis] - value, value - max[axis])));
+export const gapBetween = (point, box) =>
+  point.reduce((gap, value, axis) => max(gap, box.min[axis] - value, value - box.max[axis]), -1e9);
 
 /** Points along the segment, ends included, about half an inch apart. */
 export function samplesAlong(from, to) {

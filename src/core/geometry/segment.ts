@@ -17,10 +17,10 @@ export function segmentEntersBox(segment: Segment, box: Box): boolean {
     const travel = segment[1][axis] - from;
     const low = box.min[axis] + EPSILON - from;
     const high = box.max[axis] - EPSILON - from;
-    if (travel !== 0) {
-      entry = Math.max(entry, Math.min(low / travel, high / travel));
-      exit = Math.min(exit, Math.max(low / travel, high / travel));
-    } else if (low >= 0 || high <= 0) return false;
+    if ((low >= 0 && low >= travel) || (high <= 0 && high <= travel)) return false;
+    if (travel === 0) continue;
+    entry = Math.max(entry, (travel > 0 ? low : high) / travel);
+    exit = Math.min(exit, (travel > 0 ? high : low) / travel);
     if (entry >= exit) return false;
   }
   return true;

@@ -2,7 +2,7 @@ import { sumOf } from '../collections';
 import type { Vec3 } from '../geometry/vector';
 import type { Failure } from '../model/route';
 import { checkRoute } from './check';
-import { routeCost } from './rules/fittings';
+import { allows45s, routeCost } from './rules/fittings';
 import { asPart, type Clock, type Task } from './task';
 import { crowdedBy, placeRun, sceneAmong, type PlacedRun, type Run } from './together/placeRun';
 
@@ -23,6 +23,12 @@ interface Failed {
 export type PlanResult = Planned | Failed;
 
 const MOST_ORDERS = 8;
+
+/** Once there is a plan, no further order is begun after this many runs have had to be solved again. */
+const MOST_RESOLVES = 24;
+
+/** The share of the progress that is kept for planning with 90s alone. */
+const LAST_RESORT_SHARE = 0.1;
 
 function failedOn({ id, scene }: Run, failure: Failure): Failed {
   // Another run is no obstacle of the project's, so there is nothing to show for it.
@@ -57,8 +63,7 @@ function worstOff(order: readonly PlacedRun[], placed: readonly PlacedRun[]): st
   return worst > 1e-6 ? order[losses.indexOf(worst)].run.id : undefined;
 }
 
-/** Routes the runs so that each keeps its clearance from the others, trying several orders for the cheapest total. */
-export function* planTogether(runs: readonly Run[], { clock }: { clock: Clock }): Task<PlanResult> {
+function* cheapestPlan(runs: readonly Run[], clock: Clock): Task<PlanResult> {
   const share = 1 / (MOST_ORDERS + 1);
   const alone: PlacedRun[] = [];
   for (const [index, run] of runs.entries()) {
@@ -86,12 +91,26 @@ export function* planTogether(runs: readonly Run[], { clock }: { clock: Clock })
     if (Array.isArray(outcome)) plans.push(outcome);
     else failures.push(outcome);
     const loser = Array.isArray(outcome) ? worstOff(order, outcome) : outcome.routeId;
-    if (loser === undefined) break;
-    orders.push([...order.filter(({ run }) => run.id === loser), ...order.filter(({ run }) => run.id !== loser)]);
+    if (loser === undefined || plans.flat().filter((placed) => !alone.includes(placed)).length >= MOST_RESOLVES) break;
+    // The run that lost goes first: in the next order if it failed, and otherwise after a fresh one.
+    orders.splice(plans.length > 0 ? 1 : 0, 0, [
+      ...order.filter(({ run }) => run.id === loser),
+      ...order.filter(({ run }) => run.id !== loser),
+    ]);
   }
 
   const [best] = plans.sort((a, b) => sumOf(a, costOf) - sumOf(b, costOf));
   if (!best) return failures[0];
   const routes = best.map(({ run, corners }) => ({ id: run.id, corners }));
   return { status: 'PLANNED', routes, cost: sumOf(best, costOf), ordersTried: tried.size };
+}
+
+/** Routes the runs so that each keeps its clearance from the others, trying several orders for the cheapest total. */
+export function* planTogether(runs: readonly Run[], { clock }: { clock: Clock }): Task<PlanResult> {
+  const plan = yield* asPart(cheapestPlan(runs, clock), 0, 1 - LAST_RESORT_SHARE);
+  if (plan.status === 'PLANNED' || !runs.some(({ scene }) => allows45s(scene))) return plan;
+  // Diagonals fan out across a row of ports, where square runs would stack.
+  const squareRuns = runs.map((run): Run => ({ ...run, scene: { ...run.scene, elbowMode: '90' } }));
+  const squarePlan = yield* asPart(cheapestPlan(squareRuns, clock), 1 - LAST_RESORT_SHARE, 1);
+  return squarePlan.status === 'PLANNED' ? squarePlan : plan;
 }

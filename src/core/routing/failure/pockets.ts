@@ -5,11 +5,11 @@ import { boxAround, type Box } from '../../geometry/box';
 import { AXES, EPSILON, type Vec3 } from '../../geometry/vector';
 import { ROLE_LABELS } from '../../model/labels';
 import type { Role } from '../../model/route';
-import { spaceAround, type Job } from '../plan/job';
+import type { Job } from '../plan/job';
 import { portsAt } from '../plan/ports';
 import { FAR_IN } from '../rules/room';
 import { pointOn } from '../search/ray';
-import { freeCellsTouching, type Cell } from '../space/cells';
+import { freeCellsTouching, spaceAround, type Cell } from '../space/cells';
 import type { Task } from '../task';
 
 const CELLS_PER_STEP = 32;
@@ -80,9 +80,13 @@ function* pocketBetween(
   return null;
 }
 
-/** A place that the boxes cut off from the one before or after it, however the pipe might bend. */
-export function* pocketAmong(job: Job, boxes: readonly Box[], isDownhill: boolean = false): Task<Pocket | null> {
-  const space = spaceAround(job.field, boxes);
+/** A place that the solids cut off from the one before or after it, however the pipe might bend. */
+export function* pocketAmong(
+  job: Job,
+  solids: readonly { box: Box }[],
+  isDownhill: boolean = false,
+): Task<Pocket | null> {
+  const space = spaceAround(job.field.bounds, solids);
   const places = placesOf(job);
   for (let index = 1; index < places.length; index++) {
     const pocket = yield* pocketBetween(job, space, places.slice(index - 1, index + 1), isDownhill);

@@ -1,5 +1,6 @@
 import { subtract, type Vec3 } from '../../geometry/vector';
 import type { Failure } from '../../model/route';
+import { deadEnd } from '../failure/deadEnd';
 import { enclosure, gridEnclosure, uphillEnclosure } from '../failure/enclosure';
 import { crowdedEnds } from '../failure/ends';
 import { NO_PATH } from '../failure/failure';
@@ -16,8 +17,8 @@ export const USUAL: Effort = { greed: 0.2, laneWidth: 24, nodes: 2_000 };
 // These give up on cost for the sake of finding any route. No effort is so long that its rays pass the memory limit.
 const HASTY: Effort = { greed: 0.6, laneWidth: 16, nodes: 3_000 };
 const HEADLONG: Effort = { greed: 2, laneWidth: 8, nodes: 20_000 };
-const FINE: Effort = { greed: 1, laneWidth: 3, nodes: 25_000 };
-const FINEST: Effort = { greed: 1, laneWidth: 0.5, nodes: 25_000 };
+const FINE: Effort = { greed: 1, laneWidth: 3, nodes: 15_000 };
+const FINEST: Effort = { greed: 1, laneWidth: 0.5, nodes: 15_000 };
 
 // These look for a better route once one of those has found a poor one.
 const THROUGH_CLUTTER: Effort = { greed: 0.13, laneWidth: 96, nodes: 40_000 };
@@ -40,6 +41,7 @@ function* anyRoute(job: Job): Task<Found | Failure> {
     (has45s ? yield* findRoute(withElbows(job, '90'), FINE) : null) ??
     (yield* findRoute(job, FINE)) ??
     (yield* findRoute(job, FINEST)) ??
+    (yield* deadEnd(job)) ??
     NO_PATH
   );
 }

@@ -66,7 +66,7 @@ class Itinerary {
         promise: from.cost + estimateBetween(job, from.port.ray, gate.entry.ray) + gate.costAhead,
       })),
     );
-    const reached = new Map<Gate, Beginning>();
+    const reached = new Map<Gate | Beginning, Beginning>();
     for (const { from, gate, promise } of legs
       .filter((leg) => leg.promise < Infinity)
       .sort((a, b) => a.promise - b.promise)) {
@@ -76,8 +76,10 @@ class Itinerary {
         const corners = yield* this.cross(index, from, way);
         if (!corners || index === this.stages.length - 1) break;
         const beginning = this.beginningThrough(way, corners);
-        reached.set(way, beginning);
-        if (beginning.port.ray.turn.lead === 0) break;
+        // Going straight on keeps every beginning, since a costlier one may be free to turn sooner.
+        const isStraight = areFaceToFace(from.port.ray, way.entry.ray);
+        reached.set(isStraight ? from : way, beginning);
+        if (isStraight || beginning.port.ray.turn.lead === 0) break;
       }
       if (++stage.legsSearched % LEGS_AT_A_TIME === 0) {
         yield* this.advance(index + 1, [...reached.values()]);
@@ -100,13 +102,12 @@ class Itinerary {
       isLast
         ? keepsTheRules(job, joined(leg))
         : !ownPipeFault(segmentsThrough(joined(leg)), job.scene.pipe.outsideDiaIn, false);
-    const costToBeat = isLast
-      ? this.costToBeat
-      : Math.min(this.costToBeat - gate.costAhead, costsToGates.get(gate) ?? Infinity);
-    const best = new Best(costToBeat - from.cost, isValid);
+    const isStraight = areFaceToFace(from.port.ray, gate.entry.ray);
+    const rivalCost = isStraight ? Infinity : (costsToGates.get(gate) ?? Infinity);
+    const best = new Best(Math.min(this.costToBeat - gate.costAhead, rivalCost) - from.cost, isValid);
 
     let isSettled = false;
-    if (areFaceToFace(from.port.ray, gate.entry.ray)) {
+    if (isStraight) {
       const straight = [pointOn(from.port.ray, 0), pointOn(gate.entry.ray, 0)];
       const length = distance(straight[0], straight[1]);
       if (length < best.cost) best.offer(straight, length);

@@ -1,6 +1,5 @@
-import { boxAround, boxEnlarged, type Box } from '../../geometry/box';
+import { boxAround, type Box } from '../../geometry/box';
 import { AXES, type Vec3 } from '../../geometry/vector';
-import { MAX_END_STRAIGHT_IN } from '../../model/limits';
 import type { ElbowMode } from '../../model/route';
 import { checkRoute } from '../check';
 import { routeCost } from '../rules/fittings';
@@ -9,9 +8,8 @@ import { passagesThrough, type Passage } from '../rules/passages';
 import type { Scene } from '../scene';
 import { gridStepOf, SLACK, stepsUp } from '../search/grid';
 import { kitFor, type Kit } from '../search/kit';
-import { cellOf, type Cell } from '../space/cells';
 import { Field } from '../space/field';
-import { wallsAmong } from '../space/walls';
+import { Walls } from '../space/walls';
 import type { Budget } from './budget';
 
 /** Makes fewer elbows win among routes that cost the same. */
@@ -25,7 +23,7 @@ export interface Job {
   readonly budget: Budget;
   /** The openings that a route must leave the grid for, or that have no width to spare. */
   readonly narrowPassages: ReadonlyMap<Blocker, readonly Passage[]>;
-  readonly wallSpace: () => Cell;
+  readonly walls: Walls;
 }
 
 function boundsOf({ start, end, passThrough, obstacles }: Scene): Box {
@@ -50,11 +48,6 @@ function isNarrow(scene: Scene, { through, box, fit }: Passage): boolean {
   );
 }
 
-/** The space between these boxes, out to well beyond the furthest that an end's straight pipe can reach. */
-export function spaceAround(field: Field, boxes: readonly Box[]): Cell {
-  return cellOf(boxEnlarged(field.bounds, 2 * MAX_END_STRAIGHT_IN), boxes);
-}
-
 export function jobFor(scene: Scene, budget: Budget): Job {
   const field = new Field(keepOutsOf(scene), boundsOf(scene));
   const narrowPassages = new Map<Blocker, Passage[]>();
@@ -62,9 +55,7 @@ export function jobFor(scene: Scene, budget: Budget): Job {
     const passages = passagesThrough(scene, obstacle).filter((passage) => isNarrow(scene, passage));
     if (passages.length > 0) narrowPassages.set(obstacle, passages);
   }
-  let walls: Cell | undefined;
-  const wallSpace = (): Cell => (walls ??= spaceAround(field, wallsAmong(field.keepOuts)));
-  return { scene, kit: kitFor(scene, TIE_BREAK_IN), field, budget, narrowPassages, wallSpace };
+  return { scene, kit: kitFor(scene, TIE_BREAK_IN), field, budget, narrowPassages, walls: new Walls(field) };
 }
 
 /** The cost that the job's searches minimize. */

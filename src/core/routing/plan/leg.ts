@@ -15,7 +15,7 @@ export interface Effort {
 }
 
 /** Plain A* that merges only rays on one line. A short spell of it settles most legs in open space. */
-const CAREFUL: Manner = { greed: 0, laneWidth: 1e-3, doubt: 1 };
+export const CAREFUL: Manner = { greed: 0, laneWidth: 1e-3, doubt: 1 };
 const CAREFUL_NODES = { toFind: 64, toSettle: 96, cramped: 384 };
 
 /** Ports within this many shortest runs of each other need loops that wide lanes would miss. */

@@ -1,13 +1,13 @@
 import { sumOf } from '../../collections';
 import { boxAround, boxEnlarged, boxesOverlap } from '../../geometry/box';
-import { add, directionBetween, EPSILON, magnitude, pointAlong, subtract, type Vec3 } from '../../geometry/vector';
-import { clearanceFault } from '../rules/clearance';
+import { add, directionBetween, dot, EPSILON, magnitude, pointAlong, subtract, type Vec3 } from '../../geometry/vector';
+import { firstIntrusion } from '../rules/clearance';
 import { leadAt, SPARE_IN, takeoffOf, TAKEOFFS_PER_ELBOW, takeoffsAt } from '../rules/fittings';
-import { isRolled, shapeFault } from '../rules/shape';
+import { isRolled } from '../rules/shape';
 import { headingAlong, reverse, type Heading } from '../search/headings';
 import type { Kit, Turn } from '../search/kit';
 import type { Task } from '../task';
-import { costOf, type Job } from './job';
+import { costOf, keepsTheRules, type Job } from './job';
 import { portsAt } from './ports';
 import { rolledPaths, type RolledPath } from './rolledPaths';
 
@@ -27,6 +27,7 @@ interface Stretch {
   readonly first: Turn;
   readonly lastHeading: Heading;
   readonly lastLead: number;
+  readonly mostTurns: number;
   readonly cost: number;
 }
 
@@ -35,29 +36,33 @@ interface Improvement {
   readonly cost: number;
 }
 
-/** Every chain of turns that leads on to `last` for less than `allowance`. */
-function chainsOnward(kit: Kit, chain: readonly Turn[], last: Heading, allowance: number): (readonly Turn[])[] {
-  if (allowance <= 0) return [];
-  const { heading } = chain[chain.length - 1];
-  const options = kit.turns[heading.index].filter((turn) => chain.length < MOST_TURNS || turn.heading === last);
-  const longer =
-    chain.length > MOST_TURNS
-      ? []
-      : options.flatMap((turn) => chainsOnward(kit, [...chain, turn], last, allowance - turn.cost));
-  return heading === last ? [chain, ...longer] : longer;
+/** The chains of turns that lead from the stretch's first heading to its last, and might waste less than `allowance`. */
+function chainsFor(kit: Kit, { before, after, first, lastHeading, mostTurns }: Stretch, allowance: number): Turn[][] {
+  const beeline = directionBetween(before[before.length - 1], after[0]);
+  const chains: Turn[][] = [];
+  const extend = (chain: Turn[], left: number): void => {
+    const { heading } = chain[chain.length - 1];
+    if (heading === lastHeading) chains.push(chain);
+    if (chain.length > mostTurns) return;
+    for (const turn of kit.turns[heading.index]) {
+      const { index, length, vector } = turn.heading;
+      const waste =
+        turn.cost + kit.shortestRuns[index] * (length - dot(vector, beeline)) * (turn.heading === lastHeading ? 0 : 1);
+      if (waste < left && (chain.length < mostTurns || turn.heading === lastHeading))
+        extend([...chain, turn], left - waste);
+    }
+  };
+  if (allowance > 0) extend([first], allowance);
+  return chains;
 }
 
 /** The whole route with the path in it, and its offset in the first place along its run that is clear. */
-function placed(
-  { scene, field }: Job,
-  { before, after }: Stretch,
-  { moves, play }: RolledPath,
-  rolledIndex: number,
-): Vec3[] | null {
-  let corner = before[before.length - 1];
+function placed(job: Job, { before, after }: Stretch, { moves, play }: RolledPath, rolledIndex: number): Vec3[] | null {
+  const from = before[before.length - 1];
+  let corner = from;
   const elbows = moves.slice(0, -1).map((move) => (corner = add(corner, move)));
-  const bounds = boxEnlarged(boxAround([before[before.length - 1], ...elbows, after[0]]), magnitude(play) + 1);
-  const nearby = field.keepOuts.filter(({ box }) => boxesOverlap(box, bounds));
+  const bounds = boxEnlarged(boxAround([from, ...elbows, after[0]]), magnitude(play) + 1);
+  const nearby = job.field.keepOuts.filter(({ box }) => boxesOverlap(box, bounds));
   const places = Math.min(PLACES_TRIED, Math.ceil(magnitude(play)));
   for (let place = 0; place <= places; place++) {
     // A rising offset goes as early as it can and a falling one as late, to keep the pipe high.
@@ -66,21 +71,25 @@ function placed(
     const middle = elbows.map((elbow, index) =>
       index === rolledIndex || index === rolledIndex + 1 ? pointAlong(elbow, play, shift) : elbow,
     );
+    const intrusion = firstIntrusion(nearby, [from, ...middle, after[0]]);
+    // Moving the offset shifts only it and the segments on its two sides.
+    if (intrusion && Math.abs(intrusion.index - rolledIndex - 1) > 1) break;
     const corners = [...before, ...middle, ...after];
-    if (!clearanceFault(nearby, corners) && !shapeFault(scene, corners)) return corners;
+    if (!intrusion && keepsTheRules(job, corners)) return corners;
   }
   return null;
 }
 
 function* rolledStretch(job: Job, stretch: Stretch): Task<Improvement | null> {
-  const { before, after, first, lastHeading, lastLead } = stretch;
+  const { before, after, lastLead } = stretch;
   const gap = subtract(after[0], before[before.length - 1]);
   const takeoff45 = takeoffOf(job.scene, 45);
   const offsetCost = 2 * (TAKEOFFS_PER_ELBOW * takeoff45 + job.kit.surcharge);
   const options: { path: RolledPath; rolledIndex: number; cost: number }[] = [];
-  for (const turns of chainsOnward(job.kit, [first], lastHeading, stretch.cost - magnitude(gap) - offsetCost)) {
+  for (const turns of chainsFor(job.kit, stretch, stretch.cost - magnitude(gap) - offsetCost)) {
     const elbowCost = offsetCost + sumOf(turns, ({ cost }) => cost);
-    for (const rolledIndex of turns.keys()) {
+    for (const [rolledIndex, { heading }] of turns.entries()) {
+      if (turns.length > MOST_TURNS && dot(heading.vector, gap) <= 0) continue;
       for (const path of rolledPaths(gap, { turns, rolledIndex, takeoff45, lastLead })) {
         const cost = path.length + elbowCost;
         if (cost < stretch.cost - EPSILON) options.push({ path, rolledIndex, cost });
@@ -111,6 +120,7 @@ function stretchOf(job: Job, corners: readonly Vec3[], first: number, last: numb
     first: { heading: headingAlong(directions[0]), takeoff: 0, lead, cost: 0 },
     lastHeading: headingAlong(directions[1]),
     lastLead: last === corners.length - 1 ? leadAt(scene, scene.end) : takeoffs[last] + SPARE_IN,
+    mostTurns: Math.min(MOST_TURNS, last - first - 2),
     cost: costOf(job, corners.slice(first, last + 1)),
   };
 }
@@ -143,6 +153,7 @@ export function* rolledRoute(job: Job): Task<Vec3[] | null> {
       first,
       lastHeading: reverse(ray.heading),
       lastLead: ray.turn.lead,
+      mostTurns: MOST_TURNS,
       cost,
     };
     best = (yield* rolledStretch(job, stretch)) ?? best;

@@ -24,10 +24,11 @@ export interface RolledPath {
 /** The rolled segment, and what each of the chain's headings takes beyond its least length. */
 interface Solution {
   readonly rolled: Vec3;
-  readonly extras: ReadonlyMap<number, number>;
+  readonly extras: Partial<Record<number, number>>;
 }
 
-const unitOf = ({ vector, length }: Heading): Vec3 => scale(vector, 1 / length);
+const UNITS = HEADINGS.map(({ vector, length }) => scale(vector, 1 / length));
+const unitOf = ({ index }: Heading): Vec3 => UNITS[index];
 
 /** How far to go along `direction` so that what is left of the gap lies at 45° to `axis`. */
 function runsOntoCone(gap: Vec3, direction: Vec3, axis: Vec3): number[] {
@@ -41,11 +42,17 @@ function runsOntoCone(gap: Vec3, direction: Vec3, axis: Vec3): number[] {
 
 /** One segment takes up the slack, and the offset rolls to whatever angle closes the gap. */
 function withFreeRoll(gap: Vec3, headings: readonly Heading[], axis: Heading): Solution[] {
-  return headings.flatMap((heading, index) =>
-    runsOntoCone(gap, unitOf(heading), unitOf(axis))
-      .filter((extra) => extra >= 0 && extra < Infinity)
-      .map((extra) => ({ rolled: pointAlong(gap, unitOf(heading), -extra), extras: new Map([[index, extra]]) })),
-  );
+  const solutions: Solution[] = [];
+  for (let index = 0; index < headings.length; index++) {
+    const direction = unitOf(headings[index]);
+    for (const extra of runsOntoCone(gap, direction, unitOf(axis))) {
+      const goesForward = dot(gap, axis.vector) > extra * dot(direction, axis.vector);
+      if (extra >= 0 && extra < Infinity && goesForward) {
+        solutions.push({ rolled: pointAlong(gap, direction, -extra), extras: { [index]: extra } });
+      }
+    }
+  }
+  return solutions;
 }
 
 /** Two segments take up the slack, and the offset rolls halfway between two planes, which shortens both the most. */
@@ -59,7 +66,7 @@ function withEvenRoll(gap: Vec3, headings: readonly Heading[], axis: Heading): S
   for (const [i, u] of headings.entries()) {
     for (let j = i + 1; j < headings.length; j++) {
       const v = headings[j];
-      const travel = volume(u, v, ...gap) / volume(u, v, ...direction);
+      const travel = volume(u, v, gap[0], gap[1], gap[2]) / volume(u, v, direction[0], direction[1], direction[2]);
       if (!(travel > 0 && travel < magnitude(gap))) continue;
       const rolled = scale(direction, travel);
       const [alongU, alongV] = [u, v].map((heading) => dot(subtract(gap, rolled), unitOf(heading)));
@@ -69,10 +76,7 @@ function withEvenRoll(gap: Vec3, headings: readonly Heading[], axis: Heading): S
       if (extraU >= 0 && extraV >= 0)
         solutions.push({
           rolled,
-          extras: new Map([
-            [i, extraU],
-            [j, extraV],
-          ]),
+          extras: { [i]: extraU, [j]: extraV },
         });
     }
   }
@@ -92,11 +96,11 @@ export function rolledPaths(gap: Vec3, { turns, rolledIndex, takeoff45, lastLead
   const rest = subtract(gap, leastMoves.reduce(add, afterOffset));
 
   return [...withFreeRoll(rest, headings, axis), ...withEvenRoll(rest, headings, axis)]
-    .filter(({ rolled }) => dot(rolled, axis.vector) > 0 && magnitude(rolled) >= 2 * takeoff45 + SPARE_IN)
+    .filter(({ rolled }) => magnitude(rolled) >= 2 * takeoff45 + SPARE_IN)
     .map(({ rolled, extras }) => {
-      const moves = leastMoves.map((move, index) => pointAlong(move, unitOf(headings[index]), extras.get(index) ?? 0));
+      const moves = leastMoves.map((move, index) => pointAlong(move, unitOf(headings[index]), extras[index] ?? 0));
       moves.splice(rolledIndex + 1, 0, rolled, afterOffset);
       const length = moves.reduce((sum, move) => sum + magnitude(move), 0);
-      return { moves, length, play: pointAlong(ORIGIN, unitOf(axis), extras.get(rolledIndex) ?? 0) };
+      return { moves, length, play: pointAlong(ORIGIN, unitOf(axis), extras[rolledIndex] ?? 0) };
     });
 }

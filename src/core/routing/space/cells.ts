@@ -1,6 +1,7 @@
-import type { Box } from '../../geometry/box';
+import { boxEnlarged, type Box } from '../../geometry/box';
 import { withCoordinate } from '../../geometry/openings';
 import { EPSILON, type Axis } from '../../geometry/vector';
+import { MAX_END_STRAIGHT_IN } from '../../model/limits';
 
 /** Boxes are shrunk by this much, so that a center line with no width to spare still lies in a free cell. */
 const SHRINK = EPSILON;
@@ -15,9 +16,17 @@ export interface Cell extends Box {
   above: Cell | null;
 }
 
-/** The root of a tree that cuts `bounds` into free and solid cells, only as far as it is asked about. */
-export function cellOf({ min, max }: Box, boxes: readonly Box[]): Cell {
+function cellOf({ min, max }: Box, boxes: readonly Box[]): Cell {
   return { min, max, state: 'UNSETTLED', boxes, axis: 0, position: NaN, below: null, above: null };
+}
+
+/**
+ * The root of a tree that cuts space into free and solid cells, only as far as it is asked about.
+ * It reaches further beyond `bounds` than an end's straight pipe can.
+ */
+export function spaceAround(bounds: Box, solids: readonly { box: Box }[]): Cell {
+  const boxes = solids.map(({ box }) => box);
+  return cellOf(boxEnlarged(bounds, 2 * MAX_END_STRAIGHT_IN), boxes);
 }
 
 function shareCovered(cell: Cell, box: Box, axis: number): number {

@@ -67,12 +67,10 @@ export class Guide {
 }
 
 /** Spreads trails from the goal through the cells between the walls. Returns null if no wall is in the way. */
-export function* guideBetween(
-  { wallSpace, kit, budget }: Job,
-  [x, y, z]: Vec3,
-  goal: Vec3,
-): Task<Guide | 'SEALED' | null> {
-  const space = wallSpace();
+export function* guideBetween(job: Job, from: Vec3, goal: Vec3): Task<Guide | 'SEALED' | null> {
+  const { walls, kit, budget } = job;
+  const { space } = walls;
+  const [x, y, z] = from;
   const guide = new Guide(space, kit, goal);
   const directLength = squareLengthTo(trailFrom(goal, space), x, y, z);
   const queue = new FlatQueue<Trail>();
@@ -95,5 +93,6 @@ export function* guideBetween(
     }
   }
   if (guide.detourAt(x, y, z) >= 0) return guide;
-  return count < MOST_TRAILS ? 'SEALED' : null;
+  if (count < MOST_TRAILS) return 'SEALED';
+  return walls.thinOut() ? yield* guideBetween(job, from, goal) : null;
 }

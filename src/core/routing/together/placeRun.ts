@@ -2,13 +2,14 @@ import { boxAround, boxEnlarged, type Box } from '../../geometry/box';
 import { FACE_NORMALS } from '../../geometry/face';
 import { pointAlong, type Vec3 } from '../../geometry/vector';
 import { checkRoute } from '../check';
+import { failureBecause } from '../failure/failure';
 import { pipeBoxes } from '../pipeBoxes';
 import { endNormals } from '../rules/ends';
 import { leadAt, takeoffOf } from '../rules/fittings';
 import { isInside } from '../rules/keepOuts';
 import type { Scene, SceneEnd, SceneObstacle, SolveResult } from '../scene';
 import { gridStepOf, stepsUp } from '../search/grid';
-import { NO_PATH_REASON, solve } from '../solve';
+import { solve, SOLVE_LIMITS } from '../solve';
 import type { Clock, Task } from '../task';
 
 export interface Run {
@@ -25,6 +26,9 @@ export interface PlacedRun {
 
 /** The boxes around a diagonal are fatter than its pipe, so a run may need this much more clearance, in diameters. */
 const ALLOWANCES = [0, 0.25, 1, 4];
+
+/** Where the others make a run this hard to place, another order is the better hope. */
+const LIMITS_AMONG_OTHERS = { ...SOLVE_LIMITS, nodes: 20_000 };
 
 function asObstacles({ id, name = 'Another run', scene }: Run, boxes: Box[]): SceneObstacle[] {
   return boxes.map((box) => ({ id, name, box, openings: [], sourceRouteId: id, clearanceIn: scene.clearanceIn }));
@@ -78,11 +82,13 @@ export function* placeRun(
         ? { ...obstacle, clearanceIn: Math.max(obstacle.clearanceIn ?? 0, scene.clearanceIn) + extraIn }
         : obstacle,
     );
-    const result = yield* solve({ ...scene, obstacles }, { clock });
+    const result = yield* solve(
+      { ...scene, obstacles },
+      { clock, limits: placed.length > 0 ? LIMITS_AMONG_OTHERS : SOLVE_LIMITS },
+    );
     const neighbor = result.status === 'SOLVED' && crowdedBy({ run, corners: result.corners }, placed);
     if (!neighbor) return result;
     crowded.add(neighbor.run.id);
   }
-  const reason = `The route cannot keep its clearance from the other runs. ${NO_PATH_REASON}`;
-  return { status: 'FAILED', failure: { reason, obstacleId: null, roomSide: null } };
+  return { status: 'FAILED', failure: failureBecause('The route cannot keep its clearance from the other runs.') };
 }
