@@ -13,7 +13,7 @@ interface Props extends FieldProps, TextInputProps {
 }
 
 export function TextField({ label, hint, error, replacesOnFocus, ...props }: Props): ReactNode {
-  const styles = useInputStyles();
+  const styles = useStyles();
   const colors = useColors();
   return (
     <Field label={label} hint={hint} error={error}>
@@ -43,7 +43,7 @@ export function FormTextField<Values extends FieldValues, Output>(props: FormPro
   return <TextField ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={error} {...inputProps} />;
 }
 
-export const useInputStyles = themedStyles((colors) => ({
+const useStyles = themedStyles((colors) => ({
   input: {
     minHeight: TARGET_SIZE,
     minWidth: 0,

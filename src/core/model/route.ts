@@ -36,7 +36,7 @@ export type ForceAlign = (typeof FORCE_ALIGNS)[number];
 
 export const GRID_STEPS_IN = [0.5, 1, 2, 6] as const;
 
-export const ROUTE_STATUSES = ['DRAFT', 'SOLVED', 'FAILED', 'STALE', 'CONVERTED'] as const;
+const ROUTE_STATUSES = ['DRAFT', 'SOLVED', 'FAILED', 'STALE', 'CONVERTED'] as const;
 export type RouteStatus = (typeof ROUTE_STATUSES)[number];
 
 export const INLINE_KINDS = ['VALVE', 'UNION'] as const;
@@ -66,7 +66,6 @@ const RouteNodeSchema = v.pipe(
 export type RouteNode = v.InferOutput<typeof RouteNodeSchema>;
 
 const PassThroughPointSchema = v.object({ id: IdSchema, ...MeasuredPointSchema.entries });
-export type PassThroughPoint = v.InferOutput<typeof PassThroughPointSchema>;
 
 const InlineFittingSchema = v.object({
   id: IdSchema,
