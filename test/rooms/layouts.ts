@@ -5,7 +5,7 @@ import type { Scene, SceneObstacle } from '@/core/routing/scene';
 import type { Dice } from './dice';
 import { doorway, drilledHole, obstacle, roomOf } from './parts';
 
-export interface Layout extends Pick<Scene, 'room' | 'obstacles'> {
+interface Layout extends Pick<Scene, 'room' | 'obstacles'> {
   readonly startZone: Box;
   readonly endZone: Box;
 }

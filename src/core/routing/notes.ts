@@ -18,7 +18,7 @@ import { allows45s, SPARE_IN, takeoffOf } from './rules/fittings';
 import { standingSides, type RoomAndEnds } from './rules/room';
 import type { Scene } from './scene';
 
-export interface ForceAlignConflict {
+interface ForceAlignConflict {
   readonly axis: AxisName;
   /** The way that End must be turned to face. It is known once there is a route. */
   readonly mustFace: Face | null;

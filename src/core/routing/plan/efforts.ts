@@ -9,7 +9,6 @@ import { gapLength } from '../space/trail';
 import type { Task } from '../task';
 import { costOf, withElbows, type Job } from './job';
 import type { Effort } from './leg';
-import { polish } from './polish';
 import { findRoute, type Found } from './findRoute';
 
 export const USUAL: Effort = { greed: 0.2, laneWidth: 24, nodes: 2_000 };
@@ -50,7 +49,7 @@ function* improved(job: Job, corners: Vec3[]): Task<Found> {
   const { start, end } = job.scene;
   const winds = routeLength(corners) > WINDING * gapLength(...subtract(end.point, start.point), false);
   const better = yield* findRoute(job, winds ? THROUGH_A_MAZE : THROUGH_CLUTTER, costOf(job, corners));
-  return better ?? { corners, isSettled: true };
+  return better ?? { corners, isSettled: false };
 }
 
 /** The usual search or, where that finds nothing, any route at all and then a patient search for a better one. */
@@ -58,5 +57,5 @@ export function* cheapRoute(job: Job): Task<Found | Failure> {
   const usual = yield* findRoute(job, USUAL);
   if (usual) return usual;
   const outcome = yield* anyRoute(job);
-  return 'corners' in outcome ? yield* improved(job, yield* polish(job, outcome.corners)) : outcome;
+  return 'corners' in outcome ? yield* improved(job, outcome.corners) : outcome;
 }

@@ -1,8 +1,8 @@
 import { sumOf } from '../../collections';
-import { boxAround, boxEnlarged, boxesOverlap } from '../../geometry/box';
 import { add, directionBetween, dot, EPSILON, magnitude, pointAlong, subtract, type Vec3 } from '../../geometry/vector';
 import { firstIntrusion } from '../rules/clearance';
 import { leadAt, SPARE_IN, takeoffOf, TAKEOFFS_PER_ELBOW, takeoffsAt } from '../rules/fittings';
+import type { KeepOut } from '../rules/keepOuts';
 import { isRolled } from '../rules/shape';
 import { headingAlong, reverse, type Heading } from '../search/headings';
 import type { Kit, Turn } from '../search/kit';
@@ -61,8 +61,7 @@ function placed(job: Job, { before, after }: Stretch, { moves, play }: RolledPat
   const from = before[before.length - 1];
   let corner = from;
   const elbows = moves.slice(0, -1).map((move) => (corner = add(corner, move)));
-  const bounds = boxEnlarged(boxAround([from, ...elbows, after[0]]), magnitude(play) + 1);
-  const nearby = job.field.keepOuts.filter(({ box }) => boxesOverlap(box, bounds));
+  const inTheWay: KeepOut[] = [];
   const places = Math.min(PLACES_TRIED, Math.ceil(magnitude(play)));
   for (let place = 0; place <= places; place++) {
     // A rising offset goes as early as it can and a falling one as late, to keep the pipe high.
@@ -71,7 +70,9 @@ function placed(job: Job, { before, after }: Stretch, { moves, play }: RolledPat
     const middle = elbows.map((elbow, index) =>
       index === rolledIndex || index === rolledIndex + 1 ? pointAlong(elbow, play, shift) : elbow,
     );
-    const intrusion = firstIntrusion(nearby, [from, ...middle, after[0]]);
+    const path = [from, ...middle, after[0]];
+    const intrusion = firstIntrusion(inTheWay, path) ?? firstIntrusion(job.field.keepOuts, path);
+    if (intrusion) inTheWay.push(intrusion.keepOut);
     // Moving the offset shifts only it and the segments on its two sides.
     if (intrusion && Math.abs(intrusion.index - rolledIndex - 1) > 1) break;
     const corners = [...before, ...middle, ...after];

@@ -4,7 +4,7 @@ import { HEADINGS, volume, type Heading } from '../search/headings';
 import type { Turn } from '../search/kit';
 
 /** A chain of headings across a gap, with a rolled offset in the middle of one of them. */
-export interface RolledChain {
+interface RolledChain {
   /** The first has no elbow, and carries only the first heading and its lead. */
   readonly turns: readonly Turn[];
   readonly rolledIndex: number;

@@ -13,7 +13,7 @@ interface Slider {
   readonly most: number;
 }
 
-export interface Landing {
+interface Landing {
   /** The ray's corner must stand at this point, or before it on the same line. */
   readonly target: Vec3;
   readonly step: number;
