@@ -127,6 +127,17 @@ test.describe('slips of the thumb', () => {
     await expect(dialog(page)).toContainText('Discard your changes?');
   });
 
+  test('going dark or turning the screen keeps what was typed', async ({ page }) => {
+    await openProject(page, job);
+    await row(page, 'Tank').click();
+    await field(page, 'Max Z').fill('61');
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect(field(page, 'Max Z')).toHaveCSS('color', 'rgb(241, 243, 244)');
+    await page.setViewportSize({ width: 1024, height: 600 });
+    await expect(button(page, 'Top')).toBeVisible();
+    await expect(field(page, 'Max Z')).toHaveValue('61');
+  });
+
   test('double taps make no duplicates', async ({ page }) => {
     await page.goto('/');
     await button(page, 'Create').click();

@@ -14,9 +14,14 @@ const routeFiles = require.context('./app', true, /\.tsx$/);
 export function Root({ devices }: { devices: Devices }): ReactNode {
   return (
     <DevicesContext value={devices}>
-      <IsDarkContext value={useColorScheme() === 'dark'}>
+      <SchemeProvider>
         <ExpoRoot context={routeFiles} />
-      </IsDarkContext>
+      </SchemeProvider>
     </DevicesContext>
   );
+}
+
+// Apart from Root, because ExpoRoot starts the app afresh whenever it is rendered again.
+function SchemeProvider({ children }: { children: ReactNode }): ReactNode {
+  return <IsDarkContext value={useColorScheme() === 'dark'}>{children}</IsDarkContext>;
 }

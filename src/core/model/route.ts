@@ -57,7 +57,7 @@ const RouteNodeSchema = v.pipe(
     source: v.picklist(POINT_SOURCES),
     face: v.nullable(v.picklist(FACES)),
     conn: v.nullable(v.picklist(CONNECTIONS)),
-    /** Bare straight pipe wanted at this end, between any hub and the first elbow's face. */
+    /** Straight pipe wanted from this end, or from the bottom of its hub's socket, to the first elbow's face. */
     straightIn: numberBetween(0, MAX_END_STRAIGHT_IN),
     hub: v.nullable(HubSchema),
   }),

@@ -41,7 +41,7 @@ export function ProjectScreen({ project }: ProjectProps): ReactNode {
       pictureHeight={isBare ? 0 : undefined}
       footer={
         <>
-          {project.routes.some(({ solution }) => solution) && <ExportButton project={project} />}
+          {project.routes.some(({ solution }) => solution) && <ExportButton grow project={project} />}
           <Button grow variant="primary" label="Add route" icon={Plus} onPress={addRoute} />
         </>
       }

@@ -21,6 +21,7 @@ import { LongList } from '@/ui/LongList';
 import { MenuButton } from '@/ui/Menu';
 import { Screen } from '@/ui/Screen';
 
+import { LatestProjectPicture } from './LatestProjectPicture';
 import { NameDialog } from './NameDialog';
 import { ProjectMenu } from './ProjectMenu';
 import { PROJECT_LIST_KEY } from './queryKeys';
@@ -49,6 +50,8 @@ export function ProjectsScreen(): ReactNode {
   return (
     <Screen
       title="Projects"
+      picture={!isEmpty && <LatestProjectPicture projectId={projects[0].id} />}
+      pictureHeight={0}
       actions={
         <>
           <IconButton label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />

@@ -7,5 +7,5 @@ import { useConversion } from './useConversion';
 
 export function ConvertButton({ project, route }: RouteProps): ReactNode {
   const conversion = useConversion(project.id, route);
-  return conversion && <Button {...conversion} />;
+  return conversion && <Button grow {...conversion} />;
 }

@@ -94,7 +94,7 @@ export function OpeningSheet({ project, wall, openingId, onSave, onClose }: Prop
                 label={label}
                 spokenLabel={`${label} ${axis}`}
                 axis={axis}
-                autoFocus={row + column === 0}
+                autoFocus={!existing && row + column === 0}
                 onSubmit={done}
               />
             ))}

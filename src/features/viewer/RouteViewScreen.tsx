@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Columns2 from 'lucide-react-native/icons/columns-2';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -12,6 +13,7 @@ import { RouteNotices } from '@/features/routes/RouteNotices';
 import { HeldBackBadge, StatusBadge } from '@/features/routes/StatusBadge';
 import { routePath, type RoutePage } from '@/features/shell/paths';
 import { Button, IconButton } from '@/ui/Button';
+import { isTextLarge } from '@/ui/largeText';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { SPACE } from '@/ui/theme';
@@ -27,6 +29,7 @@ export function RouteViewScreen({ project, route }: RouteProps): ReactNode {
   const editorPath = routePath(project.id, id);
   const edit = (): void => router.dismissTo(editorPath);
   const open = (page: RoutePage): void => router.navigate(routePath(project.id, id, page));
+  const compare = { label: 'Compare', onPress: () => open('compare') };
   const canCompare = status !== 'CONVERTED' && sceneOf(project, route) !== null;
 
   return (
@@ -37,7 +40,8 @@ export function RouteViewScreen({ project, route }: RouteProps): ReactNode {
       parent={editorPath}
       actions={
         <>
-          {canCompare && <Button variant="quiet" label="Compare" onPress={() => open('compare')} />}
+          {canCompare &&
+            (isTextLarge() ? <IconButton {...compare} icon={Columns2} /> : <Button {...compare} variant="quiet" />)}
           {solution && <IconButton label="Edit route" icon={Pencil} onPress={edit} />}
         </>
       }

@@ -60,6 +60,7 @@ export function Viewer(props: Props): ReactNode {
   const step = (by: 1 | -1): (() => void) | undefined =>
     select && (() => select(steppedSegment(selectedSegment, by, segmentCount)));
   const keys = `Arrows turn, Shift + arrows pan, + and − zoom, F fits${select ? ', N and P step through the segments' : ''}.`;
+  const lengthsNote = `c-c is center to center.${select ? ' Tap a pipe for its cut.' : ''}`;
   const name = project.routes.find(({ id }) => id === routeId)?.name ?? 'the site';
 
   function tap(target: Target | null): void {
@@ -84,9 +85,7 @@ export function Viewer(props: Props): ReactNode {
             <View onLayout={measureLegend} style={styles.legend}>
               <Legend
                 projection={camera.projection}
-                note={
-                  segmentCount > 0 && hasLabels && !isInPage ? 'c-c is center to center. Tap a pipe for its cut.' : null
-                }
+                note={segmentCount > 0 && hasLabels && !isInPage ? lengthsNote : null}
               />
             </View>
           </>

@@ -5,6 +5,7 @@ import type { Alternative } from '@/core/project/alternatives';
 import { RoutePicture } from '@/features/viewer/RoutePicture';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
+import { isTextLarge } from '@/ui/largeText';
 import { Column, Row } from '@/ui/layout';
 import { useLengths } from '@/ui/length/useLengths';
 import { Text } from '@/ui/Text';
@@ -21,7 +22,9 @@ export function AlternativeGrid({ alternatives, onChoose }: Props): ReactNode {
   const styles = useStyles();
   const { unit } = useLengths();
   const isWide = useIsWide();
-  const width = `${100 / (isWide ? Math.max(3, alternatives.length) : Math.min(2, alternatives.length))}%` as const;
+  const mostOnAPhone = isTextLarge() ? 1 : 2;
+  const columns = isWide ? Math.max(3, alternatives.length) : Math.min(mostOnAPhone, alternatives.length);
+  const width = `${100 / columns}%` as const;
   return (
     <Row wrap gap="none" align="stretch" style={styles.grid}>
       {alternatives.map((alternative) => {

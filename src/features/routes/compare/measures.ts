@@ -32,7 +32,7 @@ export function measuresOf(one: Alternative, all: readonly Alternative[], unit: 
     .filter(({ count }) => count > 0)
     .map(({ kind, count }) =>
       kind.startsWith('ELBOW')
-        ? `${count} × ${kind.slice(-2)}°`
+        ? `${count}\u00a0×\u00a0${kind.slice(-2)}°`
         : countLabel(count, FITTING_LABELS[kind].toLowerCase()),
     );
   // With a price missing, the option that leaves the most out would look the cheapest.

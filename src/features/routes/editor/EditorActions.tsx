@@ -36,8 +36,8 @@ export function EditorActions({ status, typed, onOpen, onSolve }: Props): ReactN
             : 'Something has changed. Re-solve before you cut.'}
         </Text>
       )}
-      {status !== 'CONVERTED' && <Button label="Compare" onPress={() => onOpen('compare')} />}
-      {isCurrent && <Button label="Review" onPress={() => onOpen('review')} />}
+      {status !== 'CONVERTED' && <Button grow label="Compare" onPress={() => onOpen('compare')} />}
+      {isCurrent && <Button grow label="Review" onPress={() => onOpen('review')} />}
       <Button
         grow
         variant="primary"

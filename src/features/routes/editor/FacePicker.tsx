@@ -107,6 +107,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
     columnGap: SPACE.xs + 2,
     borderWidth: 1,
     borderColor: colors.outline,

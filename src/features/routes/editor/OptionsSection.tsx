@@ -50,7 +50,7 @@ function SearchOptions({ route, typed: { control, save }, update }: EditorProps)
       />
       <Choice
         label="Grid step"
-        hint="Elbows fall on whole steps from Start. The ends are never moved."
+        hint="Where End is whole steps from Start, so is every elbow. The ends are never moved."
         options={GRID_STEPS_IN}
         labelOf={format}
         columns={4}
