@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './Button';
 import { Page, type PageProps } from './Page';
 
-const DOUBLE_TAP_MS = 250;
+const DOUBLE_TAP_MS = 200;
 
 interface Props extends Omit<PageProps, 'leading'> {
   /** Where Back leads when the screen was opened by a link. The first screen has none. */

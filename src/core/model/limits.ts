@@ -6,6 +6,9 @@ export const MAX_NAME_LENGTH = 60;
 export const MAX_PRICE = 1_000_000;
 export const MIN_STOCK_FT = 2;
 export const MAX_STOCK_FT = 100;
+export const MAX_KERF_IN = 1;
+export const MIN_SPACING_FT = 1;
+export const MAX_SPACING_FT = 100;
 
 export const MAX_ROUTES = 500;
 export const MAX_OBSTACLES = 5_000;

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 
-import { MAX_PRICE, MAX_STOCK_FT, MIN_STOCK_FT } from './limits';
+import { MAX_KERF_IN, MAX_PRICE, MAX_SPACING_FT, MAX_STOCK_FT, MIN_SPACING_FT, MIN_STOCK_FT } from './limits';
 import { PipeTypeSchema } from './pipe';
 import { IdSchema, numberBetween } from './primitives';
 
 /** Null is a missing price. Zero is a price. */
 const PriceSchema = v.nullable(numberBetween(0, MAX_PRICE));
 
-const SpacingFtSchema = numberBetween(1, 100);
+const SpacingFtSchema = numberBetween(MIN_SPACING_FT, MAX_SPACING_FT);
 
 export const PriceEntrySchema = v.object({
   id: IdSchema,
@@ -21,7 +21,7 @@ export const PriceEntrySchema = v.object({
   valve: PriceSchema,
   hanger: PriceSchema,
   stockLenFt: numberBetween(MIN_STOCK_FT, MAX_STOCK_FT),
-  kerfIn: numberBetween(0, 1),
+  kerfIn: numberBetween(0, MAX_KERF_IN),
   hangerSpacingFt: SpacingFtSchema,
   riserSpacingFt: SpacingFtSchema,
 });

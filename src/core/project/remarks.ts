@@ -1,6 +1,7 @@
 import { segmentEntersBox, segmentsThrough } from '../geometry/segment';
 import { AXES, AXIS_NAMES, EPSILON, subtract, type Vec3 } from '../geometry/vector';
 import { formatLength } from '../lengths/format';
+import { TAPE_ERROR_IN } from '../measuring/triangulation';
 import { countLabel, FACE_WORDS, faceLabel, ROOM_SIDE_LABELS } from '../model/labels';
 import type { Project } from '../model/project';
 import type { Route } from '../model/route';
@@ -11,7 +12,6 @@ import { sceneOf } from './sceneOf';
 import { clashesOf } from './standing';
 
 const NAMED_CLASHES = 3;
-const TAPE_MARK_IN = 1 / 16;
 
 /** Something that whoever builds the route should know. The screens and the PDF print the same words. */
 export interface Remark {
@@ -65,7 +65,7 @@ function clashRemark(project: Project, route: Route): Remark | null {
 }
 
 function nearMissRemark({ offset, offsetIn, extraElbows }: NearMiss, { end }: Scene, unit: LengthUnit): Remark {
-  if (offsetIn < TAPE_MARK_IN - EPSILON) {
+  if (offsetIn < TAPE_ERROR_IN - EPSILON) {
     return {
       kind: 'NEAR_MISS',
       title: `The ends are ${formatLength(offsetIn, unit, 'fine')} out of line`,

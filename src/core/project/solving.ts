@@ -15,13 +15,6 @@ export interface Run {
   scene: RouteScene;
 }
 
-function runsOf(project: Project, routeIds: readonly string[]): Run[] {
-  return routeIds.flatMap((id) => {
-    const scene = sceneOf(project, routeById(project, id));
-    return scene ? [{ id, scene }] : [];
-  });
-}
-
 function unlocked(project: Project, routeIds: readonly string[]): Project {
   return routeIds.filter((id) => routeById(project, id).status === 'CONVERTED').reduce(unlockRoute, project);
 }
@@ -41,7 +34,11 @@ export function* solveRoutes(project: Project, routes: readonly Pick<Route, 'id'
 
 /** The routes' scenes, with their own pipe out of the way. */
 export function runsToSolve(project: Project, routeIds: readonly string[]): Run[] {
-  return runsOf(unlocked(project, routeIds), routeIds);
+  const cleared = unlocked(project, routeIds);
+  return routeIds.flatMap((id) => {
+    const scene = sceneOf(cleared, routeById(cleared, id));
+    return scene ? [{ id, scene }] : [];
+  });
 }
 
 /** Gives the runs the paths that were planned for them together, and leaves them converted. */

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { PIPE_TYPES } from '@/core/catalog/inUse';
 import { INCHES_PER_FOOT, MM_PER_INCH } from '@/core/lengths/units';
-import { MAX_STOCK_FT, MIN_STOCK_FT } from '@/core/model/limits';
+import { MAX_KERF_IN, MAX_SPACING_FT, MAX_STOCK_FT, MIN_SPACING_FT, MIN_STOCK_FT } from '@/core/model/limits';
 import { isSamePipeType, PipeTypeSchema } from '@/core/model/pipe';
 import { CurrencySchema } from '@/core/model/price';
 import type { Project } from '@/core/model/project';
@@ -55,9 +55,9 @@ export const PricesFormSchema = v.object({
       ...PipeTypeSchema.entries,
       ...v.entriesFromList(PRICE_FIELDS, TypedPriceSchema),
       stockLenFt: feetSchema(MIN_STOCK_FT, MAX_STOCK_FT),
-      kerfIn: lengthSchema({ min: 0, max: 1 }),
-      hangerSpacingFt: feetSchema(1, 100),
-      riserSpacingFt: feetSchema(1, 100),
+      kerfIn: lengthSchema({ min: 0, max: MAX_KERF_IN }),
+      hangerSpacingFt: feetSchema(MIN_SPACING_FT, MAX_SPACING_FT),
+      riserSpacingFt: feetSchema(MIN_SPACING_FT, MAX_SPACING_FT),
     }),
   ),
 });
