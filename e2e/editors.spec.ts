@@ -163,3 +163,18 @@ test('Review says how far two ends are out of line, and what that costs', async 
   await expect(shown(page, 'The ends are 3/8" out of line')).toBeVisible();
   await expect(shown(page, /it costs 4 elbows\. Move End 3\/8" south/)).toBeVisible();
 });
+
+test('where the floor is in the way, the failure offers to remove it', async ({ page }) => {
+  await openEditor(page, aRoute({ start: { point: [0, 0, 3], face: '-Z' }, end: { point: [48, 0, 3], face: '-Z' } }));
+  await solve(page);
+  await expect(page.getByRole('alert')).toContainText(/Start .* floor/);
+  await button(page, 'Remove the floor and solve').click();
+  await expect(shown(page, 'Solved')).toBeVisible();
+});
+
+test('ends out of line by less than a tape can read are lined up in one tap', async ({ page }) => {
+  await openEditor(page, aRoute({ start: { point: [0, 0, 30] }, end: { point: [48, 0.02, 30], face: '-X' } }));
+  await solve(page);
+  await button(page, 'Line them up and solve').click();
+  await expect(shown(page, '48" c-c')).toBeVisible();
+});

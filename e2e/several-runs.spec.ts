@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { aProject, aRoute, solvedAlong } from '../test/builders';
+import { anObstacle, aProject, aRoute, solvedAlong } from '../test/builders';
 import {
+  addObstacle,
   backToProject,
   button,
   duplicateRoute,
@@ -132,4 +133,30 @@ test('three runs that block each other in list order all fit when planned togeth
   await expectScreen(page, 'Utility room');
   await expect(shown(page, 'Converted')).toHaveCount(3);
   await expect(shown(page, 'Clash')).toHaveCount(0);
+});
+
+test('a run that cannot be placed is named, and nothing changes', async ({ page }) => {
+  const routes = [
+    straightRun('Hot', [0, 0, 30], [60, 0, 30], 'X'),
+    straightRun('Cold', [0, 40, 30], [60, 40, 30], 'X'),
+  ];
+  await openProject(page, aProject({ routes, obstacles: [anObstacle([50, 30, 0], [70, 50, 60])] }));
+  await planTogether(page);
+  await expect(page.getByRole('alert')).toContainText("“Cold” can't be placed");
+  await goBack(page);
+  await expect(shown(page, 'Draft')).toHaveCount(2);
+});
+
+test('a converted run that a later obstacle hits gives no cuts until it is unlocked and re-solved', async ({
+  page,
+}) => {
+  const hot = straightRun('Hot', [0, 0, 30], [60, 0, 30], 'X');
+  await openProject(page, solvedAlong(aProject({ routes: [hot] }), hot, [hot.start.point, hot.end.point]));
+  await fromMenu(page, 'Hot', 'Convert to obstacle');
+  await addObstacle(page, { name: 'Post', min: [28, -2, 0], max: [32, 2, 96] });
+  await expect(row(page, 'Hot')).toContainText('No cuts');
+  await fromMenu(page, 'Hot', 'Review');
+  await expect(shown(page, '“Post” now runs into this pipe.')).toBeVisible();
+  await button(page, 'Unlock and re-solve').click();
+  expect(await readSegments(page)).toHaveLength(5);
 });
