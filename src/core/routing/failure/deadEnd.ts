@@ -1,10 +1,10 @@
 import { ROLE_LABELS } from '../../model/labels';
 import type { Failure } from '../../model/route';
 import type { Job } from '../plan/job';
-import { CAREFUL } from '../plan/leg';
 import { portsAt } from '../plan/ports';
 import { blockerName } from '../rules/keepOuts';
 import { Best } from '../search/best';
+import { carefulManner } from '../search/manner';
 import { TwoWaySearch } from '../search/twoWay';
 import type { Task } from '../task';
 import { failureBecause } from './failure';
@@ -17,7 +17,7 @@ export function* deadEnd(job: Job): Task<Failure | null> {
   const [from] = portsAt(job, 'start');
   const [to, otherSide] = portsAt(job, 'end');
   if (otherSide || job.scene.neverRise) return null;
-  const search = new TwoWaySearch(job, { from, to, best: new Best(Infinity, () => false) }, CAREFUL);
+  const search = new TwoWaySearch(job, { from, to, best: new Best(Infinity, () => false) }, carefulManner(job.kit));
   yield* search.run(NODES_IN_A_CORNER, () => search.isEitherExhausted);
   const role = search.forward.isExhausted ? 'start' : 'end';
   const blocker = (role === 'start' ? from : to).ray.stop?.blocker;

@@ -1,30 +1,34 @@
-import { subtract, type Vec3 } from '../../geometry/vector';
 import type { Failure } from '../../model/route';
 import { deadEnd } from '../failure/deadEnd';
 import { enclosure, gridEnclosure, uphillEnclosure } from '../failure/enclosure';
 import { crowdedEnds } from '../failure/ends';
 import { NO_PATH } from '../failure/failure';
-import { routeLength } from '../rules/fittings';
-import { gapLength } from '../space/trail';
 import type { Task } from '../task';
 import { costOf, withElbows, type Job } from './job';
 import type { Effort } from './leg';
 import { findRoute, type Found } from './findRoute';
 
-export const USUAL: Effort = { greed: 0.2, laneWidth: 24, nodes: 2_000 };
+export const USUAL: Effort = { greed: 0.2, laneWidth: 12, blockWidth: 24, nodes: 2_000 };
 
 // These give up on cost for the sake of finding any route. No effort is so long that its rays pass the memory limit.
-const HASTY: Effort = { greed: 0.6, laneWidth: 16, nodes: 3_000 };
-const HEADLONG: Effort = { greed: 2, laneWidth: 8, nodes: 20_000 };
-const FINE: Effort = { greed: 1, laneWidth: 3, nodes: 15_000 };
-const FINEST: Effort = { greed: 1, laneWidth: 0.5, nodes: 15_000 };
+const HASTY: Effort = { greed: 0.6, laneWidth: 12, blockWidth: 24, nodes: 3_000 };
+const HEADLONG: Effort = { greed: 2, laneWidth: 8, blockWidth: 0, nodes: 20_000 };
+const FINE: Effort = { greed: 1, laneWidth: 3, blockWidth: 0, nodes: 15_000 };
+const FINEST: Effort = { greed: 1, laneWidth: 0.5, blockWidth: 0, nodes: 15_000 };
 
-// These look for a better route once one of those has found a poor one.
-const THROUGH_CLUTTER: Effort = { greed: 0.13, laneWidth: 96, nodes: 40_000 };
-const THROUGH_A_MAZE: Effort = { greed: 0.35, laneWidth: 24, nodes: 4_000 };
+/** This looks for a better route once one of those has found a poor one. */
+const PATIENT: Effort = { greed: 0.35, laneWidth: 24, blockWidth: 24, nodes: 4_000 };
 
-/** A route that is this much longer than the gap between its ends has had to wind. */
-const WINDING = 1.4;
+/** Clutter takes longer to cross, so the first search gets more nodes for each box. */
+const FOR_CLUTTER = { nodesPerBox: 8, mostNodes: 14_000 };
+
+/** With 90s alone, a step around a box seldom adds length. The estimate is closer, and needs less greed. */
+const GREED_WITH_90S = 0.1;
+
+function firstEffort({ kit, field }: Job): Effort {
+  const nodes = Math.min(USUAL.nodes + FOR_CLUTTER.nodesPerBox * field.keepOuts.length, FOR_CLUTTER.mostNodes);
+  return { ...USUAL, greed: kit.has45s ? USUAL.greed : GREED_WITH_90S, nodes };
+}
 
 function* anyRoute(job: Job): Task<Found | Failure> {
   const { has45s } = job.kit;
@@ -45,17 +49,12 @@ function* anyRoute(job: Job): Task<Found | Failure> {
   );
 }
 
-function* improved(job: Job, corners: Vec3[]): Task<Found> {
-  const { start, end } = job.scene;
-  const winds = routeLength(corners) > WINDING * gapLength(...subtract(end.point, start.point), false);
-  const better = yield* findRoute(job, winds ? THROUGH_A_MAZE : THROUGH_CLUTTER, costOf(job, corners));
-  return better ?? { corners, isSettled: false };
-}
-
 /** The usual search or, where that finds nothing, any route at all and then a patient search for a better one. */
 export function* cheapRoute(job: Job): Task<Found | Failure> {
-  const usual = yield* findRoute(job, USUAL);
+  const usual = yield* findRoute(job, firstEffort(job));
   if (usual) return usual;
   const outcome = yield* anyRoute(job);
-  return 'corners' in outcome ? yield* improved(job, outcome.corners) : outcome;
+  if (!('corners' in outcome)) return outcome;
+  const { corners } = outcome;
+  return (yield* findRoute(job, PATIENT, costOf(job, corners))) ?? { corners, isSettled: false };
 }

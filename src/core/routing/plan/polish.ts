@@ -1,17 +1,18 @@
-import { directionBetween, type Vec3 } from '../../geometry/vector';
+import { directionBetween, distance, type Vec3 } from '../../geometry/vector';
 import { SPARE_IN, takeoffsAt } from '../rules/fittings';
 import { Best } from '../search/best';
 import { headingAlong } from '../search/headings';
+import { greedyManner } from '../search/manner';
 import { TwoWaySearch } from '../search/twoWay';
 import type { Task } from '../task';
 import { costOf, keepsTheRules, type Job } from './job';
-import { laneWidthFor } from './leg';
+import type { Effort } from './leg';
 import { portsAt, portThrough, type Port } from './ports';
 import { tighten } from './tighten';
 
 /** How many segments each pass replaces at a time. */
 const PASSES = [6, 4, 6];
-const NODES_EACH = 96;
+const BRIEF: Effort = { greed: 0.2, laneWidth: 12, blockWidth: 24, nodes: 64 };
 
 /** The port at one corner of a route that leads toward the corner next to it. */
 function portAtCorner(job: Job, corners: readonly Vec3[], index: number, toward: number): Port {
@@ -39,9 +40,9 @@ export function* polish(job: Job, route: Vec3[]): Task<Vec3[]> {
       const best = new Best(costOf(job, stretch), (middle) => keepsTheRules(job, spliced(middle)));
       const from = portAtCorner(job, corners, first, first + 1);
       const to = portAtCorner(job, corners, last, last - 1);
-      const manner = { greed: 0.05, laneWidth: laneWidthFor(24, best.cost), doubt: 0 };
+      const manner = greedyManner(BRIEF, distance(corners[first], corners[last]));
       const search = new TwoWaySearch(job, { from, to, best }, manner);
-      yield* search.run(NODES_EACH, () => search.isEitherExhausted);
+      yield* search.run(BRIEF.nodes, () => search.isEitherExhausted);
       if (best.corners) corners = spliced(best.corners);
     }
   }

@@ -1,25 +1,12 @@
+import { changeView, elasticBefore, pinned, type Elastic } from './elastic';
 import { SLACK, stepAcross, stepsDown, stepsUp } from './grid';
 import type { Turn } from './kit';
 import { firstTurn, turnOff, type Ray } from './ray';
 import type { Search } from './search';
 import type { Split } from './splits';
 
-/** How many of a route's latest segments may change length to aim at the goal. */
-const ELASTIC_SEGMENTS = 8;
-
 /** An earlier segment that was never aimed may grow by this many shortest runs, to make up for an overshoot. */
 const MOST_NUDGE = 1.5;
-
-/** The same route, with its segments held at their present lengths. */
-export function pinned(ray: Ray, depth: number = ELASTIC_SEGMENTS): Ray {
-  if (depth === 0 || !ray.parent) return ray;
-  const parent = pinned(ray.parent, depth - 1);
-  if (parent === ray.parent && ray.stretch === 0) return ray;
-  const copy = turnOff(parent, ray.run, ray.turn);
-  copy.stage = 'CAST';
-  copy.reach = ray.reach;
-  return copy;
-}
 
 /** The route with the segments on the `aimed` and `nudged` headings stretched by the split's runs. */
 function restretched(
@@ -41,32 +28,36 @@ function restretched(
   return copy;
 }
 
-/**
- * Queues the turn where each split of the gap just measured would have it.
- * `cost` is the route's up to where that gap begins, `onward` beyond the turn.
- */
-function aim(search: Search, ray: Ray, run: number, turn: Turn, onward: number, cost: number): void {
+/** An elbow off a ray, as soon as it fits. */
+interface Bend {
+  readonly turn: Turn;
+  readonly run: number;
+  /** The shortest run beyond it, and the cost of the route that far. */
+  readonly onward: number;
+  readonly cost: number;
+}
+
+/** Queues the bend moved to where each split of the gap would have it, if it then promises less than `bound`. */
+function aim(search: Search, ray: Ray, elastic: Elastic, bend: Bend, bound: number): void {
   const { estimator, kit } = search;
   const { all, square, view } = estimator.splits;
-  const bound = search.bound();
+  const { turn, run, onward } = bend;
+  const cost = bend.cost - elastic.length;
   const next = view[turn.heading.index];
   const own = view[ray.heading.index];
-  let aimed = 0;
-  let unaimed = 0;
-  for (let link = ray, depth = 0; link.parent && depth < ELASTIC_SEGMENTS; link = link.parent, depth++) {
-    if (link.stretch > 0) aimed |= 1 << view[link.parent.heading.index];
-    else unaimed |= 1 << view[link.parent.heading.index];
-  }
-  unaimed &= ~(aimed | (1 << own) | (1 << next));
+  if (elastic.view !== view) changeView(elastic, ray, view);
+  const { aimed } = elastic;
+  const unaimed = elastic.unaimed & ~(aimed | (1 << own) | (1 << next));
+  const longest = bound - cost - estimator.unavoidable(next);
 
   let isCutShort = false;
   for (let index = 0; index < all.length; index++) {
     const split = all[index];
-    if ((split.headings & aimed) !== aimed || cost + split.length >= bound) continue;
-    const used = split.longerThan(SLACK);
+    const { used } = split;
+    if ((used & aimed) !== aimed || split.length >= longest) continue;
     const nudged = used & unaimed && used & unaimed & ~split.longerThan(MOST_NUDGE * kit.shortestRuns[0]);
     const laid = aimed | nudged | (used & (1 << own));
-    if (laid === 0 || (used & aimed) !== aimed) continue;
+    if (laid === 0) continue;
     const promise = cost + estimator.bySplit(split, next, laid);
     if (promise >= bound) continue;
 
@@ -91,17 +82,8 @@ function aim(search: Search, ray: Ray, run: number, turn: Turn, onward: number, 
 export function turnOffRay(search: Search, ray: Ray): void {
   const { estimator, kit } = search;
   const { heading } = ray;
-  let stretchX = 0;
-  let stretchY = 0;
-  let stretchZ = 0;
-  let stretchLength = 0;
-  for (let link = ray, depth = 0; link.parent && depth < ELASTIC_SEGMENTS; link = link.parent, depth++) {
-    stretchX += link.stretch * link.parent.heading.x;
-    stretchY += link.stretch * link.parent.heading.y;
-    stretchZ += link.stretch * link.parent.heading.z;
-    stretchLength += link.stretch * link.parent.heading.length;
-  }
-
+  const elastic = elasticBefore(ray);
+  const bound = search.bound();
   const turns = kit.turns[heading.index];
   for (let index = 0; index < turns.length; index++) {
     const turn = turns[index];
@@ -113,11 +95,12 @@ export function turnOffRay(search: Search, ray: Ray): void {
     const y = ray.y + run * heading.y + onward * next.y;
     const z = ray.z + run * heading.z + onward * next.z;
     const cost = ray.cost + run * heading.length + turn.cost + onward * next.length;
-    const promise = cost + estimator.from(x, y, z, next, search.bound() - cost);
+    const promise = cost + estimator.from(x, y, z, next, bound - cost);
     if (promise < Infinity) search.enqueue(turnOff(ray, run, turn), onward, promise);
 
     // The new segment has shifted the route, so what was aimed before is aimed afresh.
-    if (stretchLength > 0) estimator.measureFrom(x - stretchX, y - stretchY, z - stretchZ);
-    aim(search, ray, run, turn, onward, cost - stretchLength);
+    if (elastic.length > 0) estimator.measureFrom(x - elastic.x, y - elastic.y, z - elastic.z);
+    // Aiming that costs an elbow more than turning at once is no gain.
+    aim(search, ray, elastic, { turn, run, onward, cost }, Math.min(bound, promise + kit.leastTurnCost));
   }
 }

@@ -10,6 +10,9 @@ const TOLERANCE = 0.1;
 /** Near a port, a lane is at most this share of its distance from it wide. */
 const TAPER = 0.3;
 
+/** Rays that hit a box within this share of a lane's width hit the same spot. */
+const SPOT_SHARE = 2 / 3;
+
 /** A stretch of line that a ray has had its turns along. */
 interface Claim {
   readonly from: number;
@@ -20,7 +23,8 @@ interface Claim {
   readonly next: Claim | undefined;
 }
 
-function mixed(hash: number, value: number): number {
+/** Hashes one more number in, rounded to a whole one. */
+export function mixed(hash: number, value: number): number {
   return Math.imul((hash ^ (hash >> 15)) + Math.round(value), 0x9e3779b1) >> 2;
 }
 
@@ -77,8 +81,8 @@ export class Coverage {
     const x = ray.x + run * heading.x;
     const y = ray.y + run * heading.y;
     const z = ray.z + run * heading.z;
-    const width = this.widthAt(x, y, z) / 3;
-    let spot = mixed(mixed(mixed(0, heading.index), ray.parent?.heading.index ?? 0), ray.slide);
+    const width = SPOT_SHARE * this.widthAt(x, y, z);
+    let spot = mixed(mixed(0, heading.index), ray.parent?.heading.index ?? 0);
     for (let axis = 0; axis < 3; axis++) spot = mixed(spot, box.min[axis] * 64 + box.max[axis] * 16);
     spot = mixed(mixed(mixed(spot, x / width), y / width), z / width);
     if ((this.dodges.get(spot) ?? Infinity) <= promise + TOLERANCE * width) return false;

@@ -4,7 +4,7 @@ import type { KeepOut } from '../rules/keepOuts';
 import type { Passage } from '../rules/passages';
 import { FAR_IN } from '../rules/room';
 import { highOf, lowOf } from '../space/field';
-import { pinned } from './aim';
+import { pinned } from './elastic';
 import { SLACK, stepsDown, stepsUp } from './grid';
 import { HEADINGS, reverse, type Heading } from './headings';
 import { landings } from './land';

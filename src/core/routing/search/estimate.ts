@@ -46,7 +46,7 @@ export class Estimator {
     this.measureFrom(x, y, z);
     const { all, view } = this.splits;
     const own = view[heading.index];
-    const unavoidable = this.lastLength + this.kit.tours.direct[own][view[this.arrival]];
+    const unavoidable = this.unavoidable(own);
     let least = limit;
     for (let index = 0; index < all.length; index++) {
       if (all[index].length + unavoidable >= least) continue;
@@ -56,11 +56,16 @@ export class Estimator {
     return least < limit ? least : Infinity;
   }
 
+  /** What every split of the last gap costs beyond its length, from the heading `own` in its view. */
+  unavoidable(own: number): number {
+    return this.lastLength + this.kit.tours.direct[own][this.splits.view[this.arrival]];
+  }
+
   /** The cost of one split of the last gap. `laid` has a bit for each heading that an earlier segment takes on. */
   bySplit(split: Split, own: number, laid: number): number {
     const { tours, shortestRuns } = this.kit;
     const arrival = this.splits.view[this.arrival];
-    let visits = split.longerThan(SLACK) & ~(laid | (1 << own));
+    let visits = split.used & ~(laid | (1 << own));
     if (visits & (1 << arrival) && split.runAlong(arrival) <= this.lastRoom) visits ^= 1 << arrival;
     let cost = this.lastLength + split.length + tours.cost(own, visits, arrival);
     if (visits & (1 << split.a) && split.runA < shortestRuns[split.a] - SLACK) cost += this.shortRunCost;

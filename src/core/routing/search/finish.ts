@@ -23,8 +23,8 @@ export function finish(search: Search, ray: Ray): void {
   const landing = { target: pointOn(goal, leastRun), step, mostChange, bound };
   for (const last of landings(turnOff(ray, firstTurn(ray, turn.takeoff, kit.step), turn), landing)) {
     const length = (positionAlong(goal, arrival) - positionAlong(last, arrival)) / arrival.length;
-    if (last.cost + length >= search.best.cost || !search.lay(last)) continue;
-    if (length > goal.reach * arrival.length) search.awaitDodge(last);
+    if (last.cost + length >= search.best.cost || !search.lay(last, ray.promise)) continue;
+    if (length > goal.reach * arrival.length) search.awaitDodge(last, ray.promise);
     else search.offer([...cornersTo(last), pointOn(goal, 0)], last.cost + length);
   }
 }

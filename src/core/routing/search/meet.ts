@@ -32,14 +32,14 @@ function join(search: Search, ray: Ray, turn: Turn, other: Ray, normal: Heading)
 export function meet(search: Search, opposite: Search, ray: Ray): void {
   const turns = search.kit.turns[ray.heading.index];
   for (const normal of PLANES[ray.heading.index]) {
-    const plane = (Math.round(positionAlong(ray, normal) * 64) * LINE_COUNT + normal.index) * HEADINGS.length;
-    const filed = search.raysByPlane.get(plane + ray.heading.index);
-    if (filed) filed.push(ray);
-    else search.raysByPlane.set(plane + ray.heading.index, [ray]);
+    const plane = Math.round(positionAlong(ray, normal) * 64) * LINE_COUNT + normal.index;
+    let filed = search.raysByPlane.get(plane);
+    if (!filed) search.raysByPlane.set(plane, (filed = new Array(HEADINGS.length)));
+    (filed[ray.heading.index] ??= []).push(ray);
 
-    for (let index = 0; index < turns.length; index++) {
-      if (!isSquareTo(normal, turns[index].heading)) continue;
-      const others = opposite.raysByPlane.get(plane + reverse(turns[index].heading).index);
+    const across = opposite.raysByPlane.get(plane);
+    for (let index = 0; across && index < turns.length; index++) {
+      const others = across[reverse(turns[index].heading).index];
       if (others) for (const other of others) join(search, ray, turns[index], other, normal);
     }
   }

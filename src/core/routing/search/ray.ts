@@ -1,6 +1,6 @@
 import type { Vec3 } from '../../geometry/vector';
 import type { KeepOut } from '../rules/keepOuts';
-import { stepsUp } from './grid';
+import { SLACK, stepsUp } from './grid';
 import type { Heading } from './headings';
 import type { Turn } from './kit';
 
@@ -25,6 +25,8 @@ export interface Ray {
   earliestTurn: number;
   /** The dodge that made this ray: how many segments back one was lengthened or, if negative, shortened. */
   slide: number;
+  /** How many visits to its block of space the ray has been set back for. */
+  visitsCharged: number;
   /** A ray is cast only once it is taken from the queue. When it has had its turns, it is left with its dodges. */
   stage: 'NEW' | 'CAST' | 'STOPPED';
   reach: number;
@@ -36,7 +38,7 @@ function rayAt(parent: Ray | null, turn: Turn, run: number, x: number, y: number
   // prettier-ignore
   return {
     parent, turn, run, heading, x, y, z, cost,
-    promise: cost, stretch: 0, earliestTurn: 0, slide: 0, stage: 'NEW', reach: Infinity, stop: null,
+    promise: cost, stretch: 0, earliestTurn: 0, slide: 0, visitsCharged: 0, stage: 'NEW', reach: Infinity, stop: null,
   };
 }
 
@@ -63,6 +65,16 @@ export function shortestRun(ray: Ray, takeoff: number, step: number): number {
 export function firstTurn(ray: Ray, takeoff: number, step: number): number {
   const shortest = shortestRun(ray, takeoff, step);
   return shortest > ray.earliestTurn ? shortest : ray.earliestTurn;
+}
+
+/** Whether the route's last three elbows stand as close together as they can. A fourth seldom pays. */
+export function endsInWriggle(ray: Ray, step: number): boolean {
+  const { parent } = ray;
+  if (!parent?.parent?.parent) return false;
+  return (
+    ray.run <= shortestRun(parent, ray.turn.takeoff, step) + SLACK &&
+    parent.run <= shortestRun(parent.parent, parent.turn.takeoff, step) + SLACK
+  );
 }
 
 export function pointOn({ x, y, z, heading }: Ray, run: number): Vec3 {

@@ -7,22 +7,16 @@ import type { Guide } from '../space/guide';
 import { turnOffRay } from './aim';
 import type { Best } from './best';
 import { Coverage } from './coverage';
+import { Crowding } from './crowding';
 import { dodge } from './dodge';
 import { Estimator } from './estimate';
 import { finish } from './finish';
 import { SLACK } from './grid';
 import type { Kit } from './kit';
+import type { Manner } from './manner';
 import { meet } from './meet';
 import { meetsOwnPipe } from './ownPipe';
-import { firstTurn, type Ray } from './ray';
-
-export interface Manner {
-  /** How much more the estimate counts than the cost so far. At 0 the search is plain A*. */
-  readonly greed: number;
-  readonly laneWidth: number;
-  /** The estimate can run high, so rays that promise this many elbows more than the best route are still followed. */
-  readonly doubt: number;
-}
+import { endsInWriggle, firstTurn, type Ray } from './ray';
 
 interface Side {
   readonly from: Port;
@@ -40,11 +34,14 @@ export class Search {
   readonly estimator: Estimator;
   /** The only way that the route may go vertically, or 0 if it may go both. */
   readonly slope: number;
-  readonly raysByPlane = new Map<number, Ray[]>();
+  /** For each plane, its rays by heading. */
+  readonly raysByPlane = new Map<number, (Ray[] | undefined)[]>();
   private readonly queue = new FlatQueue<Ray>();
   private readonly side: Side;
   private readonly coverage: Coverage;
-  private readonly doubt: number;
+  private readonly crowding: Crowding | null;
+  private readonly diameter: number;
+  private readonly leeway: number;
   private greed: number;
 
   constructor(job: Job, side: Side, manner: Manner, best: Best) {
@@ -56,7 +53,9 @@ export class Search {
     this.slope = job.scene.neverRise ? (side.isBackward ? 1 : -1) : 0;
     this.side = side;
     this.coverage = new Coverage(side.from.ray, this.goal, manner.laneWidth);
-    this.doubt = manner.doubt * job.kit.leastTurnCost;
+    this.crowding = manner.blockWidth > 0 ? new Crowding(side.from.ray, manner.blockWidth) : null;
+    this.diameter = job.scene.pipe.outsideDiaIn;
+    this.leeway = manner.leeway;
     this.greed = manner.greed;
     this.queue.push(side.from.ray, 0);
   }
@@ -69,12 +68,18 @@ export class Search {
   run(limit: number, opposite: Search): number {
     let count = 0;
     while (count < limit) {
+      const key = this.queue.values[0];
       const ray = this.queue.pop();
       if (!ray) break;
       if (ray.promise >= this.bound()) continue;
+      const setback = this.crowding?.visit(ray) ?? 0;
+      if (setback > 0) {
+        this.queue.push(ray, key + this.greed * setback);
+        continue;
+      }
       count++;
       if (ray.stage === 'STOPPED' && ray.stop) dodge(this, ray, ray.stop);
-      else if (this.lay(ray)) this.expand(ray, opposite);
+      else if (this.lay(ray, ray.promise)) this.expand(ray, opposite);
     }
     return count;
   }
@@ -91,7 +96,7 @@ export class Search {
 
   /** What a ray's promise must stay under. */
   bound(): number {
-    return this.best.cost + this.doubt;
+    return this.best.cost + this.leeway;
   }
 
   offer(corners: Vec3[], cost: number): void {
@@ -105,37 +110,46 @@ export class Search {
 
   /** `promise` is the ray's through empty space, from `run` along it. */
   enqueue(ray: Ray, run: number, promise: number): void {
-    const { heading } = ray;
-    if (promise >= this.bound() || (this.goal.z - ray.z - run * heading.z) * this.slope < -SLACK) return;
-    ray.promise = this.side.guide ? promise + this.side.guide.detourOf(ray, run) : promise;
-    const estimate = ray.promise - ray.cost - run * heading.length;
-    if (ray.promise < this.bound()) this.queue.push(ray, ray.promise + this.greed * estimate);
+    const { guide } = this.side;
+    this.push(ray, run, guide ? promise + guide.detourOf(ray, run) : promise);
   }
 
   /** Casts the ray and any of its ancestors that are new. False if the route is blocked before its corner. */
-  lay(ray: Ray): boolean {
+  lay(ray: Ray, promise: number): boolean {
     const { parent } = ray;
     if (ray.stage !== 'NEW' || !parent) return true;
     const isParentNew = parent.stage === 'NEW';
-    if (!this.lay(parent)) return false;
+    if (!this.lay(parent, promise)) return false;
     if (ray.run > parent.reach) {
-      if (isParentNew) this.awaitDodge(parent);
+      if (isParentNew) this.awaitDodge(parent, promise);
       return false;
     }
-    if (meetsOwnPipe(parent, ray, this.side.from, this.side.to, this.job.scene.pipe.outsideDiaIn)) return false;
+    if (meetsOwnPipe(parent, ray, this.side.from, this.side.to, this.diameter)) return false;
     this.job.field.cast(ray);
     ray.stage = 'CAST';
     return true;
   }
 
-  /** Queues the ray once more, to dodge what stops it if going that far proves worthwhile. */
-  awaitDodge(ray: Ray): void {
+  /**
+   * Queues the ray once more, to dodge what stops it if going that far proves worthwhile. The guide is not asked
+   * again, since the dodged route never comes to the dead end at which this one stops.
+   */
+  awaitDodge(ray: Ray, promiseSoFar: number): void {
     const { stop } = ray;
     if (!stop || !ray.parent || (typeof stop.blocker === 'string' && ray.reach > 0)) return;
     ray.stage = 'STOPPED';
     const run = Math.max(ray.reach, firstTurn(ray, this.kit.leastTakeoff, this.kit.step));
     const promise = this.promiseAt(ray, run);
-    if (promise < this.bound() && this.coverage.claimDodge(ray, stop, promise)) this.enqueue(ray, run, promise);
+    if (promise < this.bound() && this.coverage.claimDodge(ray, stop, promise)) {
+      this.push(ray, run, Math.max(promise, promiseSoFar));
+    }
+  }
+
+  private push(ray: Ray, run: number, promise: number): void {
+    const { heading } = ray;
+    if (promise >= this.bound() || (this.goal.z - ray.z - run * heading.z) * this.slope < -SLACK) return;
+    ray.promise = promise;
+    this.queue.push(ray, promise + this.greed * (promise - ray.cost - run * heading.length));
   }
 
   private expand(ray: Ray, opposite: Search): void {
@@ -144,13 +158,15 @@ export class Search {
     if (claim === 'CLAIMED') {
       finish(this, ray);
       meet(this, opposite, ray);
-      turnOffRay(this, ray);
+      const isImproving = this.greed > 0 && this.best.corners !== null;
+      if (!isImproving || !endsInWriggle(ray, this.kit.step)) turnOffRay(this, ray);
     }
-    if (claim !== 'OUTRUN') this.awaitDodge(ray);
+    if (claim !== 'OUTRUN') this.awaitDodge(ray, ray.promise);
   }
 
   private promiseAt({ x, y, z, heading, cost }: Ray, run: number): number {
-    const estimate = this.estimator.from(x + run * heading.x, y + run * heading.y, z + run * heading.z, heading);
-    return cost + run * heading.length + estimate;
+    const spent = cost + run * heading.length;
+    const limit = this.bound() - spent;
+    return spent + this.estimator.from(x + run * heading.x, y + run * heading.y, z + run * heading.z, heading, limit);
   }
 }

@@ -6,19 +6,17 @@ const DIAGONAL_SAVING = 2 - Math.SQRT2;
 
 /** One way to cross a gap: a run along each of three headings. */
 export class Split {
-  /** A bit for each of the three headings. */
-  readonly headings: number;
   readonly a: number;
   readonly b: number;
   readonly c: number;
   runA = NaN;
   runB = NaN;
   runC = NaN;
-  /** Infinity where this split cannot cross the gap. */
   length = NaN;
+  /** A bit for each heading that has any run. */
+  used = 0;
 
   constructor(a: number, b: number, c: number) {
-    this.headings = (1 << a) | (1 << b) | (1 << c);
     this.a = a;
     this.b = b;
     this.c = c;
@@ -33,8 +31,8 @@ export class Split {
     this.runA = runA;
     this.runB = runB;
     this.runC = runC;
-    const diagonalRuns = squareLength - runA - runB - runC;
-    this.length = runA < -SLACK ? Infinity : squareLength - DIAGONAL_SAVING * diagonalRuns;
+    this.length = squareLength - DIAGONAL_SAVING * (squareLength - runA - runB - runC);
+    this.used = (runA > SLACK ? 1 << this.a : 0) | (runB > SLACK ? 1 << this.b : 0) | (runC > SLACK ? 1 << this.c : 0);
   }
 
   /** A bit for each heading whose run is longer than this. */
@@ -69,17 +67,24 @@ const VIEWS = AXIS_ORDERS.map((order) =>
  */
 export class Splits {
   readonly square = new Split(X, Y, Z);
-  /** Those with the most diagonals, which are the shortest, come first. */
-  readonly all: readonly Split[];
+  /** Those that cross the present gap. The ones with the most diagonals, which are the shortest, come first. */
+  all: readonly Split[] = [this.square];
   /** Each heading's index in the present view. */
   view = VIEWS[0][0];
+  private readonly has45s: boolean;
+  private readonly forAnyGap = [
+    new Split(X, XY, Z),
+    new Split(X, XY, YZ),
+    new Split(X, XZ, Y),
+    new Split(X, Y, YZ),
+    this.square,
+  ];
+  /** A gap is long where its longest side is at least the other two together. */
+  private readonly forLongGap = [new Split(X, XY, XZ), ...this.forAnyGap];
+  private readonly forShortGap = [new Split(YZ, XY, XZ), new Split(Y, XY, XZ), new Split(Z, XY, XZ), ...this.forAnyGap];
 
   constructor(has45s: boolean) {
-    // prettier-ignore
-    this.all = !has45s ? [this.square] : [
-      new Split(YZ, XY, XZ), new Split(X, XY, XZ), new Split(Y, XY, XZ), new Split(Z, XY, XZ),
-      new Split(X, XY, Z), new Split(X, XY, YZ), new Split(X, XZ, Y), new Split(X, Y, YZ), this.square,
-    ];
+    this.has45s = has45s;
   }
 
   measure(gapX: number, gapY: number, gapZ: number): void {
@@ -87,7 +92,7 @@ export class Splits {
     const x = gapX < 0 ? -gapX : gapX;
     const y = gapY < 0 ? -gapY : gapY;
     const z = gapZ < 0 ? -gapZ : gapZ;
-    if (this.all.length === 1 || (x >= y && y >= z)) this.fill(x, y, z, VIEWS[0][mirrored]);
+    if (!this.has45s || (x >= y && y >= z)) this.fill(x, y, z, VIEWS[0][mirrored]);
     else if (x >= z && z >= y) this.fill(x, z, y, VIEWS[1][mirrored]);
     else if (y >= x && x >= z) this.fill(y, x, z, VIEWS[2][mirrored]);
     else if (y >= z) this.fill(y, z, x, VIEWS[3][mirrored]);
@@ -96,19 +101,24 @@ export class Splits {
   }
 
   private fill(x: number, y: number, z: number, view: number[]): void {
-    const { all } = this;
+    const { forAnyGap, forLongGap, forShortGap } = this;
     const total = x + y + z;
     this.view = view;
     this.square.set(x, y, z, total);
-    if (all.length === 1) return;
+    if (!this.has45s) return;
+    forAnyGap[0].set(x - y, y, z, total);
+    forAnyGap[1].set(x - y + z, y - z, z, total);
+    forAnyGap[2].set(x - z, z, y, total);
+    forAnyGap[3].set(x, y - z, z, total);
     const excess = y + z - x;
-    all[0].set(excess / 2, y - excess / 2, z - excess / 2, total);
-    all[1].set(-excess, y, z, total);
-    all[2].set(excess, x - z, z, total);
-    all[3].set(excess, y, x - y, total);
-    all[4].set(x - y, y, z, total);
-    all[5].set(x - y + z, y - z, z, total);
-    all[6].set(x - z, z, y, total);
-    all[7].set(x, y - z, z, total);
+    if (excess > SLACK) {
+      this.all = forShortGap;
+      forShortGap[0].set(excess / 2, y - excess / 2, z - excess / 2, total);
+      forShortGap[1].set(excess, x - z, z, total);
+      forShortGap[2].set(excess, y, x - y, total);
+    } else {
+      this.all = forLongGap;
+      forLongGap[0].set(-excess, y, z, total);
+    }
   }
 }

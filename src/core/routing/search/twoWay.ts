@@ -3,7 +3,8 @@ import type { Port } from '../plan/ports';
 import type { Guide } from '../space/guide';
 import type { Task } from '../task';
 import type { Best } from './best';
-import { Search, type Manner } from './search';
+import type { Manner } from './manner';
+import { Search } from './search';
 
 const NODES_PER_STEP = 16;
 

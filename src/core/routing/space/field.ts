@@ -15,6 +15,21 @@ export function highOf(box: Box, heading: Heading): number {
   return -lowOf(box, reverse(heading));
 }
 
+/**
+ * A box's sides are numbered low X, high X, low Y and so on. These are the two by which each heading can enter one,
+ * which for a heading along an axis are the same.
+ */
+const FACED_SIDES = HEADINGS.map(({ vector }) => {
+  const sides = vector.flatMap((move, axis) => (move === 0 ? [] : [2 * axis + (move > 0 ? 0 : 1)]));
+  return { sideA: sides[0], sideB: sides[sides.length - 1] };
+});
+
+/** Where the ray's corner stands, measured in the direction that enters a box by this side. */
+function positionToward({ x, y, z }: Ray, side: number): number {
+  const position = side < 2 ? x : side < 4 ? y : z;
+  return side & 1 ? -position : position;
+}
+
 /** Space cut into parallel bands, each with a bit for every keep-out that reaches into it. */
 class Bands {
   readonly bits: Int32Array;
@@ -53,7 +68,7 @@ export class Field {
   readonly keepOuts: readonly KeepOut[];
   /** Holds every obstacle and every point that the route must visit. */
   readonly bounds: Box;
-  /** The low and high side of each keep-out on each axis, in one array for the sake of the cache. */
+  /** Where each keep-out's six sides stand, each measured inward. One array, for the sake of the cache. */
   private readonly sides: Float64Array;
   private readonly bands = new Array<Bands | undefined>(LINE_COUNT);
 
@@ -65,49 +80,52 @@ export class Field {
       const { min, max } = keepOuts[index].box;
       for (let axis = 0; axis < 3; axis++) {
         this.sides[6 * index + 2 * axis] = min[axis] + SLACK;
-        this.sides[6 * index + 2 * axis + 1] = max[axis] - SLACK;
+        this.sides[6 * index + 2 * axis + 1] = SLACK - max[axis];
       }
     }
   }
 
   /** Sets how far the ray reaches and what stops it, ignoring the keep-outs that it may cross. */
   cast(ray: Ray, mayCross?: (keepOut: KeepOut) => boolean): void {
-    const first = this.bandsAlong(ray.heading.across[0]);
-    const second = this.bandsAlong(ray.heading.across[1]);
+    const { sides } = this;
+    const { across, index: heading } = ray.heading;
+    const first = this.bandsAlong(across[0]);
+    const second = this.bandsAlong(across[1]);
     const firstOffset = first.offsetOf(ray);
     const secondOffset = second.offsetOf(ray);
+    const { sideA, sideB } = FACED_SIDES[heading];
+    const fromA = positionToward(ray, sideA);
+    const fromB = positionToward(ray, sideB);
     for (let word = 0; word < first.words; word++) {
       let candidates = first.bits[firstOffset + word] & second.bits[secondOffset + word];
       while (candidates !== 0) {
         const bit = 31 - Math.clz32(candidates);
         candidates ^= 1 << bit;
         const index = word * 32 + bit;
-        const entry = this.entryInto(index, ray);
-        if (entry < ray.reach && !mayCross?.(this.keepOuts[index])) {
-          ray.reach = entry;
-          ray.stop = this.keepOuts[index];
-        }
+        const nearA = sides[6 * index + sideA] - fromA;
+        const nearB = sides[6 * index + sideB] - fromB;
+        // Negative for a ray that starts inside.
+        const entry = nearA > nearB ? nearA : nearB;
+        if (entry >= ray.reach) continue;
+        const ahead = entry > 0 ? entry : 0;
+        if (-sides[6 * index + (sideA ^ 1)] - fromA <= ahead || -sides[6 * index + (sideB ^ 1)] - fromB <= ahead)
+          continue;
+        if (this.passesBeside(ray, index) || mayCross?.(this.keepOuts[index])) continue;
+        ray.reach = entry;
+        ray.stop = this.keepOuts[index];
       }
     }
   }
 
-  /** The run at which a ray enters a keep-out: negative if it starts inside, and Infinity if it misses. */
-  private entryInto(index: number, ray: Ray): number {
-    const { heading } = ray;
-    let entry = -Infinity;
-    let exit = Infinity;
-    for (let axis = 0; axis < 3; axis++) {
-      const from = axis === 0 ? ray.x : axis === 1 ? ray.y : ray.z;
-      const move = axis === 0 ? heading.x : axis === 1 ? heading.y : heading.z;
-      const low = this.sides[6 * index + 2 * axis] - from;
-      const high = this.sides[6 * index + 2 * axis + 1] - from;
-      const near = move < 0 ? -high : low;
-      const far = move < 0 ? -low : high;
-      if (far <= 0 || (move === 0 && near >= 0)) return Infinity;
-      if (move !== 0 && near > entry) entry = near;
-      if (move !== 0 && far < exit) exit = far;
-    }
-    return entry < exit ? entry : Infinity;
+  /** Whether the ray misses a keep-out on an axis along which it does not move. */
+  private passesBeside({ x, y, z, heading }: Ray, index: number): boolean {
+    const { sides } = this;
+    const at = 6 * index;
+    return (
+      (heading.x === 0 && (x <= sides[at] || -x <= sides[at + 1])) ||
+      (heading.y === 0 && (y <= sides[at + 2] || -y <= sides[at + 3])) ||
+      (heading.z === 0 && (z <= sides[at + 4] || -z <= sides[at + 5]))
+    );
   }
 
   private bandsAlong(normal: number): Bands {
