@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createActor, fromTransition } from 'xstate';
 
-import { DEGREE } from '@/core/measuring/aim';
+import { DEGREE } from '@/core/geometry/angle';
 import type { MotionSample } from '@/core/measuring/steadiness';
 import { camera } from '@/devices/camera';
 import type { Sight } from '@/devices/sight.types';

@@ -1,7 +1,8 @@
 import { DeviceMotion } from 'expo-sensors';
 import { Platform } from 'react-native';
 
-import { DEGREE, lookOf } from '@/core/measuring/aim';
+import { DEGREE } from '@/core/geometry/angle';
+import { lookOf } from '@/core/measuring/aim';
 
 import type { MotionSensor } from './sight.types';
 

@@ -1,5 +1,6 @@
+import { DEGREE } from '@/core/geometry/angle';
 import type { Vec3 } from '@/core/geometry/vector';
-import { DEGREE, lookOf } from '@/core/measuring/aim';
+import { lookOf } from '@/core/measuring/aim';
 
 import type { MotionSensor } from './sight.types';
 

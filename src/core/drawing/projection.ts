@@ -1,5 +1,6 @@
 'worklet';
 
+import { DEGREE } from '../geometry/angle';
 import type { Vec3 } from '../geometry/vector';
 
 /** Where the viewer stands, in radians. */
@@ -32,8 +33,6 @@ export interface Projection extends Camera, Viewport {
 
 /** Pixels from the picture's top left corner, and toward the viewer. */
 export type ViewPoint = readonly [x: number, y: number, nearness: number];
-
-const DEGREE = Math.PI / 180;
 
 export const QUICK_VIEWS = {
   Front: { yaw: 0, pitch: 0 },

@@ -45,6 +45,6 @@ function imperialText(inches: number, unit: LengthUnit, precision: Precision): s
 }
 
 /** A length halfway between two marks goes up, even where arithmetic has left it a hair short. */
-function countSteps(size: number, stepsPerUnit: number): number {
+export function countSteps(size: number, stepsPerUnit: number): number {
   return Math.round(size * stepsPerUnit + EPSILON);
 }

@@ -1,7 +1,6 @@
+import { DEGREE } from '../geometry/angle';
 import type { Vec3 } from '../geometry/vector';
 import type { Reading } from './steadiness';
-
-export const DEGREE = Math.PI / 180;
 
 /** Assumed for the sensor and the eye together. It has not been measured on a phone. */
 const BASE_ERROR_RAD = 1 * DEGREE;

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { groupBy } from '../collections';
 import { AXIS_NAMES } from '../geometry/vector';
 import { MAX_OPENINGS } from './limits';
 import { BoxSchema, CoordinateSchema, IdSchema, NameSchema } from './primitives';
@@ -43,3 +44,8 @@ export const ObstacleSchema = v.object({
   sourceRouteId: v.nullable(IdSchema),
 });
 export type Obstacle = v.InferOutput<typeof ObstacleSchema>;
+
+/** A converted route's boxes are listed as one item, by the first of them. */
+export function listedObstacles(obstacles: readonly Obstacle[]): Obstacle[] {
+  return [...groupBy(obstacles, ({ id, sourceRouteId }) => sourceRouteId ?? id).values()].map(([first]) => first);
+}

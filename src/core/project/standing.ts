@@ -43,12 +43,14 @@ const knownClashes = new WeakMap<Project['routes'], Clash[]>();
 
 /** Solved routes do not block each other, since they may be options for one run. This finds where they touch. */
 export function clashesOf({ routes }: Pick<Project, 'routes'>): Clash[] {
+  const known = knownClashes.get(routes);
+  if (known) return known;
   const runs = routes.flatMap(({ id, status, solution }) =>
     solution && status !== 'STALE'
       ? [{ id, corners: solution.corners, outsideDiaIn: solution.dimensions.outsideDiaIn }]
       : [],
   );
-  const clashes = knownClashes.get(routes) ?? findClashes(runs);
+  const clashes = findClashes(runs);
   knownClashes.set(routes, clashes);
   return clashes;
 }

@@ -1,5 +1,6 @@
 import { sumOf } from '../collections';
 import { EPSILON } from '../geometry/vector';
+import { countSteps } from '../lengths/format';
 import { MM_PER_INCH } from '../lengths/units';
 import type { LengthUnit } from '../model/settings';
 import { totalOf, type Term } from './joints';
@@ -7,7 +8,7 @@ import { totalOf, type Term } from './joints';
 /** The length that a piece has once it is cut as shown: to 1/16 in or 1 mm. */
 export function roundedToTape(inches: number, unit: LengthUnit): number {
   const marksPerInch = unit === 'MILLIMETERS' ? MM_PER_INCH : 16;
-  return Math.round(inches * marksPerInch + EPSILON) / marksPerInch;
+  return countSteps(inches, marksPerInch) / marksPerInch;
 }
 
 /**

@@ -4,9 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import { useMemo, type ReactNode } from 'react';
 
-import { groupBy } from '@/core/collections';
 import { countLabel } from '@/core/model/labels';
-import type { Room } from '@/core/model/site';
+import { listedObstacles, type Room } from '@/core/model/site';
 import type { ProjectProps } from '@/features/projects/withProject';
 import { NEW_OBSTACLE, obstaclePath, projectPath } from '@/features/shell/paths';
 import { useLengths } from '@/ui/length/useLengths';
@@ -20,12 +19,7 @@ import { ObstacleRow } from './ObstacleRow';
 
 export function SiteSection({ project }: ProjectProps): ReactNode {
   const { format } = useLengths();
-  // A converted route's boxes are listed as one item, by the first of them.
-  const items = useMemo(
-    () =>
-      [...groupBy(project.obstacles, ({ id, sourceRouteId }) => sourceRouteId ?? id).values()].map(([first]) => first),
-    [project.obstacles],
-  );
+  const items = useMemo(() => listedObstacles(project.obstacles), [project.obstacles]);
   return (
     <>
       <Section

@@ -5,6 +5,7 @@ import { boxAround } from '../../geometry/box';
 import { solidBoxes, withCoordinate } from '../../geometry/openings';
 import { pointAlong } from '../../geometry/vector';
 import { FITTING_LABELS, pipeTypeLabel, ROLE_LABELS } from '../../model/labels';
+import { listedObstacles } from '../../model/site';
 import { takeoffsOf, type RouteTakeoff } from '../../takeoff/routeTakeoff';
 import { DISCLAIMER } from '../../takeoff/text';
 import { fullTag, jobOf, namesOf, routeMark, type ExportRequest, type Job } from '../job';
@@ -44,8 +45,10 @@ function obstacleLayers({ project, route }: Job): Layer[] {
     color: GRAY,
     faces: ofKind.flatMap(solidBoxes).flatMap(boxFaces),
   }));
-  const items = [...groupBy(obstacles, ({ id, sourceRouteId }) => sourceRouteId ?? id).values()];
-  const labels = items.map(([{ name, box }]) => ({ point: withCoordinate(box.min, 2, box.max[2]), text: name }));
+  const labels = listedObstacles(obstacles).map(({ name, box }) => ({
+    point: withCoordinate(box.min, 2, box.max[2]),
+    text: name,
+  }));
   return [...solids, { name: 'OBSTACLE-TEXT', color: GRAY, labels }];
 }
 

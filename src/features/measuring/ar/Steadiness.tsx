@@ -1,8 +1,9 @@
 import { useSelector } from '@xstate/react';
 import type { ReactNode } from 'react';
 
+import { DEGREE } from '@/core/geometry/angle';
 import type { Vec3 } from '@/core/geometry/vector';
-import { DEGREE, headingOf, inProjectAxes, pitchOf } from '@/core/measuring/aim';
+import { headingOf, inProjectAxes, pitchOf } from '@/core/measuring/aim';
 import { steadinessOf, type Reading } from '@/core/measuring/steadiness';
 import { Badge } from '@/ui/Badge';
 import { Column, Row } from '@/ui/layout';

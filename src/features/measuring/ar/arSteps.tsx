@@ -1,8 +1,9 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import * as v from 'valibot';
 
+import { DEGREE } from '@/core/geometry/angle';
 import { pointAlong } from '@/core/geometry/vector';
-import { DEGREE, likelyErrorIn } from '@/core/measuring/aim';
+import { likelyErrorIn } from '@/core/measuring/aim';
 import { lengthSchema } from '@/ui/length/draft';
 import { usesKeypad } from '@/ui/length/keypadHost';
 import { LengthField } from '@/ui/length/LengthField';
